@@ -1,0 +1,5 @@
+export * from "./builders";
+export * from "./fakeClock";
+export * from "./fakeLifecycle";
+export * from "./memoryStorage";
+export * from "./seededRandom";

@@ -1,0 +1,4 @@
+export * from "./collections";
+export * from "./duration";
+export * from "./fieldSchemas";
+export * from "./result";

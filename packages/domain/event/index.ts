@@ -1,0 +1,3 @@
+export * from "./eventData";
+export * from "./eventSchema";
+export * from "./sessionLimit";

@@ -1,0 +1,3 @@
+export * from "./countedRuns";
+export * from "./runChange";
+export * from "./runSchema";

@@ -1,0 +1,2 @@
+export * from "./hostEvent";
+export * from "./timingSession";
