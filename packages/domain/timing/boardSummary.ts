@@ -1,0 +1,82 @@
+import { groupBy, indexById, selectListed } from "../common";
+import type { BoardData, SharedCourse } from "../event";
+import type { Run } from "../run";
+import type { Runner } from "../runner";
+import { findActiveRun, isOverThreshold } from "./activeRuns";
+import { getDecisionStartAt } from "./runnerState";
+
+export const RECENT_FINISH_COUNT = 30;
+
+/** A run with the records that it refers to. */
+export type BoardRun = { run: Run; runner: Runner; course: SharedCourse };
+
+export type BoardRunner = {
+  runner: Runner;
+  activeRun: BoardRun | null;
+  decisionStartAt: number | null;
+};
+
+/** Everything on the board that depends on the data and not on the current time. */
+export type BoardSummary = {
+  /** In list order. */
+  runners: BoardRunner[];
+  /** Most overdue first. */
+  activeRuns: BoardRun[];
+  /** The latest ended runs, void ones included, latest first. */
+  recentFinishes: BoardRun[];
+  readyRunnerCount: number;
+};
+
+function getDueAt({ run, course }: BoardRun): number {
+  return run.chosenAt + course.thresholdSec * 1000;
+}
+
+/** `visibleRunnerIds` limits the summary to those runners; null includes all. */
+export function summarizeBoard(
+  data: BoardData,
+  visibleRunnerIds: ReadonlySet<string> | null = null,
+): BoardSummary {
+  const coursesById = indexById(data.courses);
+  const runsByRunnerId = groupBy(data.runs, (run) => run.runnerId);
+  const visibleRunners = selectListed(data.runners).filter(
+    (runner) => visibleRunnerIds?.has(runner.id) ?? true,
+  );
+  const runnersById = indexById(visibleRunners);
+
+  function createBoardRun(run: Run): BoardRun | null {
+    const runner = runnersById.get(run.runnerId);
+    const course = coursesById.get(run.courseId);
+    return runner && course ? { run, runner, course } : null;
+  }
+
+  const runners = visibleRunners.map((runner): BoardRunner => {
+    const runnerRuns = runsByRunnerId.get(runner.id) ?? [];
+    const activeRun = findActiveRun(runnerRuns);
+    return {
+      runner,
+      activeRun: activeRun && createBoardRun(activeRun),
+      decisionStartAt: getDecisionStartAt(runner, runnerRuns),
+    };
+  });
+
+  return {
+    runners,
+    activeRuns: runners
+      .flatMap(({ activeRun }) => activeRun ?? [])
+      .sort((a, b) => getDueAt(a) - getDueAt(b)),
+    recentFinishes: data.runs
+      .filter((run) => run.finishedAt !== null && runnersById.has(run.runnerId))
+      .sort((a, b) => (b.finishedAt ?? 0) - (a.finishedAt ?? 0))
+      .slice(0, RECENT_FINISH_COUNT)
+      .flatMap((run) => createBoardRun(run) ?? []),
+    readyRunnerCount: runners.filter(isRunnerReady).length,
+  };
+}
+
+export function isRunnerReady({ runner, activeRun }: BoardRunner): boolean {
+  return runner.attendance === "present" && activeRun === null;
+}
+
+export function selectOverThresholdRuns(activeRuns: readonly BoardRun[], now: number): BoardRun[] {
+  return activeRuns.filter(({ run, course }) => isOverThreshold(run, course, now));
+}
