@@ -1,0 +1,4 @@
+export * from "./generateEventData";
+export * from "./liveLesson";
+export * from "./referenceLesson";
+export * from "./sampleTerm";
