@@ -1,1 +1,5 @@
-export {};
+export { calculateResults } from "./calculateResults";
+export { compareCoursesByValue } from "./choiceAnalysis";
+export { calculatePenalty, countOvertimeMinutes } from "./formulas";
+export { sortByListOrder } from "./ranking";
+export * from "./resultTypes";

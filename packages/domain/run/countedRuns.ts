@@ -20,6 +20,28 @@ function compareRunPriority(a: Run, b: Run): number {
   return a.id < b.id ? -1 : 1;
 }
 
+/** The tie-breaks make the order of zero-length runs independent of the input order. */
+function compareRunStart(a: Run, b: Run): number {
+  return a.chosenAt - b.chosenAt || compareRunPriority(a, b);
+}
+
+function isSequential(sortedRuns: readonly Run[]): boolean {
+  return sortedRuns.every(
+    (run, index) => (run.finishedAt ?? Infinity) <= (sortedRuns[index + 1]?.chosenAt ?? Infinity),
+  );
+}
+
+/** Takes one runner's runs. The pairwise comparison is skipped when no run can overlap another. */
+function dropOverlappingRuns(runnerRuns: Run[]): Run[] {
+  if (isSequential(runnerRuns.sort(compareRunStart))) return runnerRuns;
+
+  const keptRuns: Run[] = [];
+  for (const run of runnerRuns.sort(compareRunPriority)) {
+    if (!keptRuns.some((keptRun) => areRunsOverlapping(keptRun, run))) keptRuns.push(run);
+  }
+  return keptRuns.sort(compareRunStart);
+}
+
 /**
  * Returns the runs that count, grouped by runner and ordered by `chosenAt` within a runner.
  * Of overlapping runs only the one with the highest priority counts, so every device derives
@@ -27,13 +49,5 @@ function compareRunPriority(a: Run, b: Run): number {
  */
 export function selectCountedRuns(runs: readonly Run[]): Run[] {
   const candidates = runs.filter((run) => run.status !== "void" && !run.isAfterCutoff);
-  const countedRuns: Run[] = [];
-  for (const runnerRuns of groupBy(candidates, (run) => run.runnerId).values()) {
-    const keptRuns: Run[] = [];
-    for (const run of runnerRuns.sort(compareRunPriority)) {
-      if (!keptRuns.some((keptRun) => areRunsOverlapping(keptRun, run))) keptRuns.push(run);
-    }
-    countedRuns.push(...keptRuns.sort((a, b) => a.chosenAt - b.chosenAt));
-  }
-  return countedRuns;
+  return [...groupBy(candidates, (run) => run.runnerId).values()].flatMap(dropOverlappingRuns);
 }
