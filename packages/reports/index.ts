@@ -1,1 +1,3 @@
 export * from "./charts";
+export * from "./pdf";
+export * from "./text";
