@@ -1,1 +1,3 @@
-export {};
+export { DEFAULT_PORT, listenOnFreePort } from "./portSelection";
+export type { ServerSocket, SocketServer } from "./serverTypes";
+export { createSocketEndpoint } from "./socketEndpoint";
