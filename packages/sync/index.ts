@@ -1,2 +1,4 @@
+export * from "./helper";
+export * from "./host";
 export * from "./hostEvent";
 export * from "./timingSession";
