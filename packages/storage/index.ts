@@ -1,1 +1,4 @@
+export * from "./common";
+export * from "./events";
 export * from "./hostRunRecord";
+export * from "./settings";

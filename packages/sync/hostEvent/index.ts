@@ -1,1 +1,2 @@
+export * from "./createHostEvent";
 export * from "./hostEventTypes";

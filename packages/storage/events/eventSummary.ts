@@ -1,0 +1,26 @@
+import { type EventConfig, eventSchema, selectListed } from "@waypick/domain";
+import * as z from "zod/mini";
+
+/** What the events list shows. Derived from the event's config. */
+export const eventSummarySchema = z.extend(
+  z.pick(eventSchema, {
+    id: true,
+    name: true,
+    date: true,
+    activity: true,
+    status: true,
+    createdAt: true,
+  }),
+  { runnerCount: z.number() },
+);
+
+export type EventSummary = z.infer<typeof eventSummarySchema>;
+
+export function createEventSummary({ event, runners }: EventConfig): EventSummary {
+  const { id, name, date, activity, status, createdAt } = event;
+  return { id, name, date, activity, status, createdAt, runnerCount: selectListed(runners).length };
+}
+
+export function areSummariesEqual(a: EventSummary, b: EventSummary): boolean {
+  return (Object.keys(a) as (keyof EventSummary)[]).every((field) => a[field] === b[field]);
+}

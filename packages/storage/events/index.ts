@@ -1,0 +1,4 @@
+export { getEventKeyPrefix } from "./eventKeys";
+export * from "./eventRepository";
+export { areSummariesEqual, createEventSummary, type EventSummary } from "./eventSummary";
+export * from "./writeEvents";
