@@ -1,0 +1,3 @@
+export * from "./calendarDate";
+export * from "./createI18n";
+export * from "./language";
