@@ -2,9 +2,10 @@ import { groupBy, indexById, selectListed } from "../common";
 import type { EventData } from "../event";
 import { type Run, selectCountedRuns } from "../run";
 import type { Runner } from "../runner";
+import { selectActiveRuns } from "../timing";
 import { calculateCourseResult } from "./courseResult";
 import { rankScores } from "./ranking";
-import type { Results, RunnerScore } from "./resultTypes";
+import type { Results } from "./resultTypes";
 import { calculateRunnerScore } from "./runnerScore";
 import type { RunnerRuns } from "./scoreRuns";
 
@@ -27,11 +28,6 @@ function groupRunnersByTeam(runnersWithRuns: readonly RunnerWithRuns[]): Map<str
     }
   }
   return runnersByTeamId;
-}
-
-/** A run that started after the cutoff does not count, but its runner is out all the same. */
-function hasActiveRun({ unscoredRuns }: RunnerScore): boolean {
-  return unscoredRuns.some(({ run, reason }) => run.status === "running" && reason !== "overlap");
 }
 
 /** The one computation behind every figure on screen, in an export and on the clipboard. */
@@ -70,6 +66,6 @@ export function calculateResults(data: EventData): Results {
     bestTotalPoints: rankedResults[0]?.totalPoints ?? 0,
     presentRunnerCount: rankedResults.length,
     scoredRunCount: scoredRuns.length,
-    activeRunCount: scores.filter(hasActiveRun).length,
+    activeRunCount: selectActiveRuns(data.runs).length,
   };
 }
