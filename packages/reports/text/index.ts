@@ -1,1 +1,5 @@
+export * from "./choiceText";
+export * from "./explanations";
+export * from "./gradeColumn";
 export * from "./numberText";
+export * from "./textContext";

@@ -1,3 +1,4 @@
+import { formatDuration } from "@waypick/domain";
 import type { DeviceLocale } from "@waypick/platform";
 
 export type DecimalSeparator = DeviceLocale["decimalSeparator"];
@@ -28,4 +29,11 @@ export function formatIndex(strategicIndex: number, separator: DecimalSeparator)
 export function formatPercent(rate: number | null, separator: DecimalSeparator): string {
   if (rate === null) return MISSING_FIGURE;
   return `${Math.round(rate * 100)}${separator === "," ? "\u00a0" : ""}%`;
+}
+
+/** Formats a decision time: "16 s" under a minute, then "1:05". */
+export function formatDecisionTime(decisionSec: number | null): string {
+  if (decisionSec === null) return MISSING_FIGURE;
+  const roundedSec = Math.round(decisionSec);
+  return roundedSec < 60 ? `${roundedSec}\u00a0s` : formatDuration(roundedSec);
 }
