@@ -1,3 +1,4 @@
+export * from "./backup";
 export * from "./common";
 export * from "./events";
 export * from "./hostRunRecord";

@@ -5,8 +5,9 @@ import * as z from "zod/mini";
 import { getKeysWithPrefix } from "./storageContext";
 import { decodeValue, encodeValue } from "./versionedValue";
 
-/** A full page still accepts the remaining runs of a team that it holds. */
-export const RUN_PAGE_SIZE = 16;
+const RUN_PAGE_SIZE = 16;
+/** A full page still accepts the remaining runs of a team that it holds, up to this size. */
+const MAX_RUN_PAGE_SIZE = 20;
 
 type RunRecord = { run: Pick<Run, "id" | "teamId"> };
 
@@ -34,11 +35,18 @@ export function createRunPages<TRecord extends RunRecord>(
     if (run.teamId !== null) pageIndexByTeamId.set(run.teamId, pageIndex);
   }
 
+  function hasRoom(pageIndex: number, pageSize: number): boolean {
+    return (pages[pageIndex]?.length ?? pageSize) < pageSize;
+  }
+
   function getPageIndex({ run }: TRecord): number {
+    const runPageIndex = pageIndexByRunId.get(run.id);
+    if (runPageIndex !== undefined) return runPageIndex;
     const teamPageIndex = run.teamId === null ? undefined : pageIndexByTeamId.get(run.teamId);
-    const isLastPageFull = (pages.at(-1)?.length ?? RUN_PAGE_SIZE) >= RUN_PAGE_SIZE;
-    const openPageIndex = isLastPageFull ? pages.length : pages.length - 1;
-    return pageIndexByRunId.get(run.id) ?? teamPageIndex ?? openPageIndex;
+    if (teamPageIndex !== undefined && hasRoom(teamPageIndex, MAX_RUN_PAGE_SIZE)) {
+      return teamPageIndex;
+    }
+    return hasRoom(pages.length - 1, RUN_PAGE_SIZE) ? pages.length - 1 : pages.length;
   }
 
   pages.forEach((page, pageIndex) => {
@@ -76,7 +84,7 @@ export async function loadRunPages<TRecord extends RunRecord>(
 ): Promise<RunPages<TRecord> | null> {
   const pageCount = (await getKeysWithPrefix(storage, keyPrefix)).length;
   const keys = Array.from({ length: pageCount }, (_, pageIndex) => `${keyPrefix}${pageIndex}`);
-  const textsByKey = new Map(pageCount > 0 ? await storage.multiGet(keys) : []);
+  const textsByKey = new Map(await storage.multiGet(keys));
   const pageSchema = z.array(recordSchema);
   const pages: TRecord[][] = [];
   for (const key of keys) {

@@ -19,7 +19,5 @@ export async function removeKeysWithPrefix(
   storage: KeyValueStorage,
   keyPrefix: string,
 ): Promise<void> {
-  const keys = await getKeysWithPrefix(storage, keyPrefix);
-  // AsyncStorage rejects an empty key list on Android.
-  if (keys.length > 0) await storage.multiRemove(keys);
+  await storage.multiRemove(await getKeysWithPrefix(storage, keyPrefix));
 }

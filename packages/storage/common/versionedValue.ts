@@ -1,6 +1,8 @@
 import * as z from "zod/mini";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
+
+export const MAX_VALUE_BYTES = 1_000_000;
 
 const envelopeSchema = z.object({
   formatVersion: z.literal(STORAGE_FORMAT_VERSION),
@@ -28,4 +30,8 @@ export function decodeValue<TData>(
   if (text === null) return undefined;
   const envelope = envelopeSchema.safeParse(parseJson(text));
   return envelope.success ? schema.safeParse(envelope.data.data).data : undefined;
+}
+
+export function getUtf8ByteCount(text: string): number {
+  return new TextEncoder().encode(text).length;
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-export const WRITE_RETRY_DELAY_MS = 2000;
+const WRITE_RETRY_DELAY_MS = 2000;
 
 export type WriteQueueState = { hasWriteError: boolean };
 

@@ -48,7 +48,7 @@ async function scanEvents(
     if (!keys.has(configKey)) {
       orphanKeys.push(key);
     } else if (key === configKey && shardKeys.includes(getShardKey(eventId))) {
-      const config = decodeValue(await storage.getItem(key), eventConfigSchema);
+      const config = decodeValue(await storage.getItem(key).catch(() => null), eventConfigSchema);
       summariesById.set(eventId, config ? createEventSummary(config) : null);
     }
   }
@@ -59,8 +59,10 @@ export async function loadEventIndex({ storage, writeQueue }: StorageContext): P
   const summariesById: Map<string, EventSummary | null> = new Map();
   const staleShardKeys: string[] = [];
 
-  for (const [shardKey, text] of await storage.multiGet(SHARD_KEYS)) {
-    const shard = decodeValue(text, shardSchema);
+  // AsyncStorage rejects the read of a damaged file or row.
+  const textsByKey = new Map(await storage.multiGet(SHARD_KEYS).catch(() => []));
+  for (const shardKey of SHARD_KEYS) {
+    const shard = decodeValue(textsByKey.get(shardKey) ?? null, shardSchema);
     if (!shard) staleShardKeys.push(shardKey);
     for (const [id, summary] of shard ?? []) summariesById.set(id, summary);
   }
@@ -71,7 +73,7 @@ export async function loadEventIndex({ storage, writeQueue }: StorageContext): P
     // An orphan whose shard is intact lost its config to corruption, not to an interruption.
     const orphanKeys = scan.orphanKeys.filter((key) => !summariesById.has(getEventIdFromKey(key)));
     void writeQueue.enqueue(async () => {
-      if (orphanKeys.length > 0) await storage.multiRemove(orphanKeys);
+      await storage.multiRemove(orphanKeys);
       await storage.multiSet(staleShardKeys.map((key) => [key, encodeShard(key, summariesById)]));
     });
   }

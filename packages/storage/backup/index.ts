@@ -1,0 +1,3 @@
+export * from "./backupFile";
+export { type Backup, MAX_BACKUP_BYTES } from "./backupSchema";
+export * from "./planRestore";
