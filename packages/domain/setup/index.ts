@@ -1,5 +1,10 @@
 export * from "./applySetupDraft";
+export * from "./courseForm";
+export * from "./draftLists";
 export * from "./eventConfig";
+export * from "./eventForm";
+export type { FieldError, FormErrors, FormResult } from "./formFields";
 export * from "./parseDuration";
+export * from "./runnerForm";
 export * from "./runReferences";
 export * from "./setupDraft";

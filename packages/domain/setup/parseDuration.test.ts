@@ -24,7 +24,7 @@ describe("parseDuration", () => {
     expect(parseDuration(text)).toBe(expected);
   });
 
-  it.each(["", " ", "5.5", "5:3", "5:60", "5:300", "-5", "1e3", "five", "5:", "min"])(
+  it.each(["", " ", "5.5", "300", "5:3", "5:60", "5:300", "-5", "1e3", "five", "5:", "min"])(
     "returns null for %j",
     (text) => {
       expect(parseDuration(text)).toBeNull();

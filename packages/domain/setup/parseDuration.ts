@@ -9,7 +9,9 @@ const OMITTED = "()";
 
 /** Each pattern captures hours, minutes and seconds, in that order. */
 const DURATION_PATTERNS = [
-  String.raw`${OMITTED}(\d{1,4})(?:${SEPARATOR}${SEXAGESIMAL})?`,
+  // At most two digits: "300" could mean 300 seconds, 3:00 or 300 minutes.
+  String.raw`${OMITTED}(\d{1,2})`,
+  String.raw`${OMITTED}(\d{1,4})${SEPARATOR}${SEXAGESIMAL}`,
   String.raw`(\d{1,3})${SEPARATOR}${SEXAGESIMAL}${SEPARATOR}${SEXAGESIMAL}`,
   `(?:${HOURS})? ?(?:${MINUTES})? ?(?:${SECONDS})?`,
   `(?:${HOURS})? ?${MINUTES} ?${SEXAGESIMAL}`,
