@@ -1,3 +1,6 @@
 export * from "./charts";
+export * from "./csv";
+export * from "./fileName";
 export * from "./pdf";
+export type * from "./reportInput";
 export * from "./text";

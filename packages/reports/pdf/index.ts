@@ -1,1 +1,3 @@
+export * from "./classReport";
 export * from "./pageSize";
+export * from "./runnerReport";

@@ -6,7 +6,7 @@ export type DecimalSeparator = DeviceLocale["decimalSeparator"];
 /** Shown on screen and in PDFs for a null figure. CSVs and the clipboard leave it empty. */
 export const MISSING_FIGURE = "–";
 
-export function formatDecimal(
+function formatDecimal(
   value: number | null,
   fractionDigitCount: number,
   separator: DecimalSeparator,

@@ -1,0 +1,3 @@
+export type { CsvTable } from "./csvTable";
+export * from "./runnersCsv";
+export * from "./runsCsv";

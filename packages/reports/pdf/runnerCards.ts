@@ -1,0 +1,103 @@
+import { formatDuration, type RunnerResult, type ScoredRun } from "@waypick/domain";
+
+import { describeLevel, describeSuggestion, formatDecisionTime, formatGrade } from "../text";
+import { renderChoicePath } from "./chartSvg";
+import {
+  escapeHtml,
+  renderBlock,
+  renderStat,
+  renderTable,
+  splitIntoChunks,
+  type TableColumn,
+} from "./html";
+import type { PdfContext } from "./pdfContext";
+import {
+  renderNameAndGroup,
+  renderOutcome,
+  renderPointsByCourse,
+  renderRank,
+  renderRunnerStats,
+} from "./runnerParts";
+
+const CHART_SIZE = { width: 304, fontSize: 9 };
+/** Keeps a card shorter than a page. Further runs continue in cards of their own. */
+const MAX_RUN_COUNT_PER_CARD = 20;
+
+function getRunColumns(context: PdfContext): TableColumn<ScoredRun>[] {
+  const { labels } = context;
+  const describeTeam = ({ partners }: ScoredRun): string =>
+    partners.length === 0
+      ? ""
+      : `${labels.with} ${partners.map((partner) => partner.displayName).join(" / ")}`;
+  return [
+    {
+      header: labels.course,
+      widthPercent: 21,
+      renderCell: ({ course }) => `<b>${escapeHtml(course.label)}</b>`,
+    },
+    {
+      header: labels.decision,
+      widthPercent: 14,
+      renderCell: ({ decisionSec }) => formatDecisionTime(decisionSec),
+    },
+    { header: labels.time, widthPercent: 14, renderCell: ({ runSec }) => formatDuration(runSec) },
+    {
+      header: labels.outcome,
+      renderCell: (scoredRun) => renderOutcome(scoredRun, describeTeam(scoredRun), context),
+    },
+    {
+      header: labels.points,
+      widthPercent: 18,
+      className: "number strong",
+      renderCell: ({ points, penalty }) =>
+        penalty > 0 ? `<span class="muted">(−${penalty})</span> ${points}` : String(points),
+    },
+  ];
+}
+
+function renderHeading(result: RunnerResult, context: PdfContext): string {
+  const { labels, attendanceLabels, decimalSeparator, results } = context;
+  const { runner, grade, scoredRuns } = result;
+  const gradeStat = renderStat(
+    formatGrade(grade, decimalSeparator),
+    grade === null ? attendanceLabels[runner.attendance] : `${labels.grade} / ${results.gradeMax}`,
+  );
+  const stats = scoredRuns.length > 0 ? renderRunnerStats(result, context) : labels.noRuns;
+  return `<div class="row">${renderRank(result)}<h3 class="fill">${renderNameAndGroup(runner)}</h3>${stats}${gradeStat}</div>`;
+}
+
+function renderNotes(result: RunnerResult, context: PdfContext): string {
+  const level = describeLevel(result, context.results.courses, context);
+  const suggestion = result.suggestion ? describeSuggestion(result.suggestion, context) : "";
+  return `<p class="note">${renderPointsByCourse(result, context)}<br>${escapeHtml(`${level} ${suggestion}`)}</p>`;
+}
+
+function renderCardContents(
+  result: RunnerResult,
+  runColumns: TableColumn<ScoredRun>[],
+  context: PdfContext,
+): string[] {
+  const heading = renderHeading(result, context);
+  const [firstTable, ...otherTables] = splitIntoChunks(
+    result.scoredRuns,
+    MAX_RUN_COUNT_PER_CARD,
+  ).map((scoredRuns) => renderTable(runColumns, scoredRuns));
+  if (!firstTable) return [heading];
+
+  const chart = renderChoicePath(result.scoredRuns, context.results.courses, CHART_SIZE);
+  const columns = `<div class="row top"><div class="path">${chart}</div><div class="fill">${firstTable}</div></div>`;
+  return [
+    `${heading}${columns}${renderNotes(result, context)}`,
+    ...otherTables.map((table) => `${heading}${table}`),
+  ];
+}
+
+/** The title shares a block with the first card, so that a page never ends on it. */
+export function renderRunnerCards(context: PdfContext): string {
+  const runColumns = getRunColumns(context);
+  const title = `<h2>${context.labels.runnerDetail}</h2>`;
+  return context.results.runnerResults
+    .flatMap((result) => renderCardContents(result, runColumns, context))
+    .map((html, index) => renderBlock(`${index === 0 ? title : ""}<div class="card">${html}</div>`))
+    .join("");
+}

@@ -1,0 +1,93 @@
+import {
+  type CoursePoints,
+  formatDuration,
+  groupBy,
+  type RunnerResult,
+  type ScoredRun,
+} from "@waypick/domain";
+
+import { formatDecisionTime, formatPenaltyFormula } from "../text";
+import { escapeHtml, renderTable, type TableColumn } from "./html";
+import type { PdfContext } from "./pdfContext";
+import { renderOutcome, renderPointsByCourse } from "./runnerParts";
+
+/** The most rows that fit on the page together with the longest names and 12 courses. */
+const MAX_LISTED_RUN_COUNT = 15;
+
+function renderRunList(result: RunnerResult, context: PdfContext): string {
+  const { labels } = context;
+  const columns: TableColumn<ScoredRun>[] = [
+    {
+      header: labels.course,
+      widthPercent: 21,
+      renderCell: ({ course }) => `<b>${escapeHtml(course.label)}</b>`,
+    },
+    {
+      header: labels.decision,
+      widthPercent: 8,
+      renderCell: ({ decisionSec }) => formatDecisionTime(decisionSec),
+    },
+    {
+      header: `${labels.time} / ${labels.threshold}`,
+      widthPercent: 17,
+      renderCell: ({ runSec, course }) =>
+        `<b>${formatDuration(runSec)}</b> <span class="muted">/ ${formatDuration(course.thresholdSec)}</span>`,
+    },
+    {
+      header: labels.outcome,
+      // Partners are classmates, so the report does not name them.
+      renderCell: (scoredRun) =>
+        renderOutcome(scoredRun, scoredRun.partners.length > 0 ? labels.inTeam : "", context),
+    },
+    {
+      header: labels.points,
+      widthPercent: 19,
+      className: "number strong",
+      renderCell: (scoredRun) => formatPenaltyFormula(scoredRun) ?? String(scoredRun.points),
+    },
+  ];
+  return `${renderTable(columns, result.scoredRuns)}<p class="note method">${renderPointsByCourse(result, context)}</p>`;
+}
+
+/** "3 × 40 + 1 × 30": the number of runs at each score. */
+function formatPointsSum(scoredRuns: readonly ScoredRun[]): string {
+  return [...groupBy(scoredRuns, ({ points }) => points)]
+    .sort(([a], [b]) => b - a)
+    .map(([points, runs]) => `${runs.length} × ${points}`)
+    .join(" + ");
+}
+
+function renderCourseTotals(result: RunnerResult, { labels }: PdfContext): string {
+  const runsByCourseId = groupBy(result.scoredRuns, ({ course }) => course.id);
+  const columns: TableColumn<CoursePoints>[] = [
+    {
+      header: labels.course,
+      widthPercent: 24,
+      renderCell: ({ course }) => `<b>${escapeHtml(course.label)}</b>`,
+    },
+    {
+      header: labels.attempts,
+      widthPercent: 10,
+      renderCell: ({ attemptCount }) => String(attemptCount),
+    },
+    {
+      header: `${labels.runs} × ${labels.points}`,
+      renderCell: ({ course }) => formatPointsSum(runsByCourseId.get(course.id) ?? []),
+    },
+    {
+      header: labels.points,
+      widthPercent: 10,
+      className: "number strong",
+      renderCell: ({ points }) => String(points),
+    },
+  ];
+  const rows = result.pointsByCourse.filter(({ attemptCount }) => attemptCount > 0);
+  return renderTable(columns, rows);
+}
+
+/** Lists each run, or totals them by course when the list would not fit on one page. */
+export function renderRuns(result: RunnerResult, context: PdfContext): string {
+  return result.scoredRuns.length <= MAX_LISTED_RUN_COUNT
+    ? renderRunList(result, context)
+    : renderCourseTotals(result, context);
+}
