@@ -3,3 +3,4 @@ export * from "./common";
 export * from "./events";
 export * from "./hostRunRecord";
 export * from "./settings";
+export * from "./sync";

@@ -20,6 +20,8 @@ export const runConflictSchema = z.discriminatedUnion("kind", [
     kind: z.literal("clockChange"),
     deviceId: deviceIdSchema,
     field: z.enum(["chosenAt", "finishedAt"]),
+    /** The value of `field` that is in doubt. The conflict lapses once `field` changes. */
+    timestamp: timestampSchema,
     shiftMs: z.int(),
   }),
   /** The run arrived overlapping one that the teacher had voided. */

@@ -1,1 +1,3 @@
+export * from "./connectSocketIo";
+export * from "./createHelperClient";
 export * from "./helperTypes";

@@ -1,1 +1,2 @@
+export * from "./createHostSession";
 export * from "./hostSessionTypes";

@@ -1,0 +1,4 @@
+export * from "./hostRepositories";
+export * from "./joinedEventRepository";
+export type { HelperRunRecord, JoinedEvent, QueuedUpsert } from "./joinedEventSchemas";
+export * from "./runUpsertSchema";

@@ -1,0 +1,42 @@
+import {
+  areOutcomesEquivalent,
+  type Run,
+  type RunConflict,
+  type VersionConflict,
+} from "@waypick/domain";
+import { type HostRunRecord, MAX_RUN_CONFLICT_COUNT } from "@waypick/storage";
+
+export function isVersionConflict(conflict: RunConflict): conflict is VersionConflict {
+  return conflict.kind === "supersededVersion" || conflict.kind === "duplicateFinish";
+}
+
+/** A record holds one conflict per kind and device, so `conflict` replaces an earlier one. */
+export function addConflict(record: HostRunRecord, conflict: RunConflict): HostRunRecord {
+  const otherConflicts = record.conflicts.filter(
+    ({ kind, deviceId }) => kind !== conflict.kind || deviceId !== conflict.deviceId,
+  );
+  return { ...record, conflicts: [...otherConflicts, conflict].slice(-MAX_RUN_CONFLICT_COUNT) };
+}
+
+export function removeVersionConflict(record: HostRunRecord, deviceId: string): HostRunRecord {
+  const conflicts = record.conflicts.filter(
+    (conflict) => !isVersionConflict(conflict) || conflict.deviceId !== deviceId,
+  );
+  return { ...record, conflicts };
+}
+
+/** Keeps the outcome of `version` beside the stored run, in place of its device's earlier one. */
+export function addVersionConflict(record: HostRunRecord, version: Run): HostRunRecord {
+  const { deviceId, status, finishedAt } = version;
+  if (status === "abandoned") {
+    throw new TypeError(
+      `version.status of run ${version.id} is "abandoned", which no helper supersedes`,
+    );
+  }
+  const clearedRecord = removeVersionConflict(record, deviceId);
+  const isEquivalent = areOutcomesEquivalent(record.run, version);
+  if (isEquivalent && status !== "finished") return clearedRecord;
+
+  const kind = isEquivalent ? "duplicateFinish" : "supersededVersion";
+  return addConflict(clearedRecord, { kind, deviceId, status, finishedAt });
+}
