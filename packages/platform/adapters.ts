@@ -3,6 +3,7 @@ import type { KeyValueStorage } from "./keyValueStorage";
 import type { HostDiscovery, LocalNetwork, TcpServer } from "./network";
 import type {
   AppLifecycle,
+  BackButton,
   Clock,
   DeepLinks,
   DeviceInfo,
@@ -21,6 +22,7 @@ export type Adapters = {
   haptics: Haptics;
   wakeLock: WakeLock;
   deepLinks: DeepLinks;
+  backButton: BackButton;
   fileSharing: FileSharing;
   filePicker: FilePicker;
   clipboard: Clipboard;

@@ -44,3 +44,8 @@ export type DeepLinks = {
   getInitialUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
 };
+
+export type BackButton = {
+  /** Until it unsubscribes, the latest listener receives Android's back button instead of navigation. */
+  subscribe(listener: () => void): Unsubscribe;
+};

@@ -1,0 +1,66 @@
+import "../global.css";
+
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { CrashScreen } from "./components/crash/CrashScreen";
+import { ErrorBoundary } from "./components/crash/ErrorBoundary";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { PreferencesProvider } from "./PreferencesProvider";
+import { type Platform, PlatformContext, usePlatform } from "./platform";
+import { createServices, type Services } from "./stores/createServices";
+import { ServicesContext } from "./stores/servicesContext";
+import { useOutfitFonts } from "./theme/useOutfitFonts";
+
+export function App({ platform }: { platform: Platform }): ReactElement {
+  return (
+    <PlatformContext value={platform}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ServicesLoader />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PlatformContext>
+  );
+}
+
+function ServicesLoader(): ReactNode {
+  const platform = usePlatform();
+  const areFontsReady = useOutfitFonts();
+  const [services, setServices] = useState<Services | "loading" | "failed">("loading");
+
+  useEffect(() => {
+    if (services !== "loading") return;
+    createServices(platform).then(setServices, (error: unknown) => {
+      console.error("createServices failed", error);
+      setServices("failed");
+    });
+  }, [platform, services]);
+
+  if (services === "loading" || !areFontsReady) return null;
+  if (services === "failed") {
+    return (
+      <PreferencesProvider language="system" appearance="system">
+        <CrashScreen onRestart={() => setServices("loading")} />
+      </PreferencesProvider>
+    );
+  }
+  return <LoadedApp services={services} />;
+}
+
+/** The services stay above the error boundary, so a render error loses no queued write. */
+function LoadedApp({ services }: { services: Services }): ReactElement {
+  const language = useStore(services.settingsStore, (state) => state.language);
+  const appearance = useStore(services.settingsStore, (state) => state.appearance);
+  return (
+    <ServicesContext value={services}>
+      <PreferencesProvider language={language} appearance={appearance}>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </PreferencesProvider>
+    </ServicesContext>
+  );
+}

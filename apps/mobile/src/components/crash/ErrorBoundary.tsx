@@ -1,0 +1,18 @@
+import { Component, type ReactNode } from "react";
+
+import { CrashScreen } from "./CrashScreen";
+
+type ErrorBoundaryState = { hasError: boolean };
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+  }
+}

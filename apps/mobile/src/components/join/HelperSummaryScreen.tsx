@@ -1,0 +1,3 @@
+export function HelperSummaryScreen(): null {
+  return null;
+}

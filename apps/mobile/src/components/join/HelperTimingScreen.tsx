@@ -1,0 +1,3 @@
+export function HelperTimingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunnerDetailScreen(): null {
+  return null;
+}

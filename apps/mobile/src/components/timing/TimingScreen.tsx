@@ -1,0 +1,3 @@
+export function TimingScreen(): null {
+  return null;
+}

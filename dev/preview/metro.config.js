@@ -1,0 +1,1 @@
+module.exports = require("@waypick/mobile/createMetroConfig")(__dirname);
