@@ -1,5 +1,5 @@
 import { createNodeTcpServer } from "@waypick/fakes/node/nodeTcpServer";
-import { startSocketIoStandIn } from "@waypick/fakes/node/socketIoStandIn";
+import { type SocketIoStandIn, startSocketIoStandIn } from "@waypick/fakes/node/socketIoStandIn";
 import { io } from "socket.io-client";
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
@@ -13,7 +13,7 @@ async function startEndpoint() {
 const waitForEvent = (emitter, eventName) =>
   new Promise((resolve) => emitter.on(eventName, resolve));
 
-let host;
+let host: SocketIoStandIn;
 
 function createClient(path = "/", options = {}) {
   const client = io(`ws://127.0.0.1:${host.port}${path}`, {

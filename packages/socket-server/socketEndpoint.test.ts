@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
-import { createSocketEndpoint } from "./socketEndpoint";
+import { createSocketEndpoint, type SocketEndpoint } from "./socketEndpoint";
 import { buildFrame, buildUpgradeRequest, splitBytes } from "./testing/clientBytes";
 import { connectSocket, openConnection } from "./testing/scriptedConnection";
 
-let endpoint;
-let sockets;
+let endpoint: SocketEndpoint;
+let sockets = [];
 
 beforeEach(() => {
   vi.useFakeTimers();

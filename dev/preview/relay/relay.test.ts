@@ -1,17 +1,18 @@
 import { once } from "node:events";
 import { connect } from "node:net";
 
+import type { TcpServer } from "@waypick/platform";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { WebSocket } from "ws";
 
 import { decodeRelayMessage } from "./relayMessage";
-import { startRelayServer } from "./relayServer";
+import { type RelayServer, startRelayServer } from "./relayServer";
 import { createRelayTcpServer } from "./relayTcpServer";
 
 vi.stubGlobal("WebSocket", WebSocket);
 
-let relay;
-let tcpServer;
+let relay: RelayServer;
+let tcpServer: TcpServer;
 
 beforeEach(async () => {
   relay = await startRelayServer(0);

@@ -1,1 +1,2 @@
+export * from "./hostPortRepository";
 export * from "./settingsRepository";

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, NativeModules } from "react-native";
 // The library's JavaScript is real. This mock of its native module throws where Android does.
 const openIds = new Set();
 const busyPorts = new Set();
-let serverId;
+let serverId = 0;
 
 function emitNativeEvent(eventName, body) {
   DeviceEventEmitter.emit(eventName, body);

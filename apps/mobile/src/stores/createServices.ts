@@ -11,6 +11,7 @@ import {
 } from "@waypick/storage";
 import { loadCorrectedClock } from "@waypick/sync";
 
+import { createSyncServices, type SyncServices } from "./createSyncServices";
 import { createEventsStore, type EventsStore } from "./eventsStore";
 import { loadSettingsStore, type SettingsStore } from "./settingsStore";
 
@@ -27,7 +28,7 @@ export type LocalServices = {
   eventsStore: EventsStore;
 };
 
-export type Services = LocalServices;
+export type Services = LocalServices & SyncServices;
 
 async function loadDeviceId(context: StorageContext, createId: () => string): Promise<string> {
   const repository = createDeviceIdRepository(context);
@@ -57,5 +58,14 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   );
   const eventsStore = createEventsStore({ repository, deviceId, createId, getTimeMs, getToday });
 
-  return { deviceId, createId, getTimeMs, getToday, writeQueue, settingsStore, eventsStore };
+  const localServices = {
+    deviceId,
+    createId,
+    getTimeMs,
+    getToday,
+    writeQueue,
+    settingsStore,
+    eventsStore,
+  };
+  return { ...localServices, ...(await createSyncServices(adapters, localServices)) };
 }

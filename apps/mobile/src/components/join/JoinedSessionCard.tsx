@@ -1,0 +1,43 @@
+import { formatCalendarDate } from "@waypick/i18n";
+import type { HelperSession } from "@waypick/sync";
+import Tablet from "lucide-react-native/icons/tablet";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useRootNavigation } from "../../routes";
+import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { HelperSyncChip } from "./HelperSyncChip";
+
+export function JoinedSessionCard({ session }: { session: HelperSession }): ReactElement {
+  const { t, i18n } = useTranslation("join");
+  const navigation = useRootNavigation();
+  const event = useStore(session.store, (state) => state.event);
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate("HelperTiming", { eventId: event.id })}
+        className="flex-row items-center gap-3 p-3.5 active:opacity-60"
+      >
+        <View className="h-11 w-11 items-center justify-center rounded-tile bg-background">
+          <Icon glyph={Tablet} size={22} />
+        </View>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+          <View className="shrink">
+            <Text size="heading" weight="semibold" numberOfLines={2}>
+              {event.name}
+            </Text>
+            <Text size="small" color="secondary">
+              {t("joined.subtitle", { date: formatCalendarDate(event.date, i18n) })}
+            </Text>
+          </View>
+          <HelperSyncChip session={session} />
+        </View>
+      </Pressable>
+    </Card>
+  );
+}

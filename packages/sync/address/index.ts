@@ -1,0 +1,2 @@
+export * from "./hostAddress";
+export * from "./joinLink";
