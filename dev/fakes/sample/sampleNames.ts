@@ -18,13 +18,16 @@ const FAMILY_NAMES = `
   .trim()
   .split(/\s+/);
 
-const LONG_NAME_SUFFIX = "de Montmorency-Wolfeschlegel Ramakrishnan Vasconcelos Albuquerque";
+const LONG_MIDDLE_NAME = "Wolfeschlegelsteinhausenbergerdorff";
+const LONG_NAME_SUFFIX = " de Vasconcelos-Albuquerque";
 
 /** Returns a distinct full name for each `index` below 1,000. */
 export function getSampleName(index: number): string {
   return `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${FAMILY_NAMES[index % FAMILY_NAMES.length]}`;
 }
 
+/** The cut falls in the middle name, so that the result does not look clipped on a screen. */
 export function padToLongestName(name: string): string {
-  return `${name} ${LONG_NAME_SUFFIX}`.slice(0, MAX_RUNNER_NAME_LENGTH).replace(/[ -]$/, "e");
+  const prefixLength = MAX_RUNNER_NAME_LENGTH - LONG_NAME_SUFFIX.length;
+  return `${name} ${LONG_MIDDLE_NAME}`.slice(0, prefixLength) + LONG_NAME_SUFFIX;
 }

@@ -19,9 +19,11 @@ export type TableColumn<TRow> = {
   renderCell(row: TRow): string;
 };
 
+/** `renderNote` adds a full-width line under each row. */
 export function renderTable<TRow>(
   columns: readonly TableColumn<TRow>[],
   rows: readonly TRow[],
+  renderNote?: (row: TRow) => string,
 ): string {
   const headerCells = columns.map(({ header, widthPercent, className = "" }) => {
     const style = widthPercent ? ` style="width:${widthPercent}%"` : "";
@@ -31,7 +33,9 @@ export function renderTable<TRow>(
     const cells = columns.map(
       ({ className = "", renderCell }) => `<td class="${className}">${renderCell(row)}</td>`,
     );
-    return `<tr>${cells.join("")}</tr>`;
+    if (!renderNote) return `<tr>${cells.join("")}</tr>`;
+    const noteCell = `<td class="note" colspan="${columns.length}">${renderNote(row)}</td>`;
+    return `<tr class="noted">${cells.join("")}</tr><tr>${noteCell}</tr>`;
   });
   return `<table><thead><tr>${headerCells.join("")}</tr></thead><tbody>${bodyRows.join("")}</tbody></table>`;
 }

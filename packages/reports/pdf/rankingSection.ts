@@ -9,7 +9,7 @@ import { renderNameAndGroup, renderRank } from "./runnerParts";
 /** Lengths in px, for WebKit's printable area; see STYLES. */
 const FIRST_PAGE_ROWS_HEIGHT = 680;
 const PAGE_ROWS_HEIGHT = 880;
-const NAME_COLUMN_WIDTH = 265;
+const NAME_COLUMN_WIDTH = 290;
 const FONT_SIZE = 11;
 const LINE_HEIGHT = 14;
 const ROW_PADDING = 7;

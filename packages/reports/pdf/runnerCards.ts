@@ -1,4 +1,4 @@
-import { formatDuration, type RunnerResult, type ScoredRun } from "@waypick/domain";
+import { type Course, formatDuration, type RunnerResult, type ScoredRun } from "@waypick/domain";
 
 import { describeLevel, describeSuggestion, formatDecisionTime, formatGrade } from "../text";
 import { renderChoicePath } from "./chartSvg";
@@ -20,6 +20,7 @@ import {
 } from "./runnerParts";
 
 const CHART_SIZE = { width: 304, fontSize: 9 };
+const MAX_FULL_CHART_COURSE_COUNT = 6;
 /** Keeps a card shorter than a page. Further runs continue in cards of their own. */
 const MAX_RUN_COUNT_PER_CARD = 20;
 
@@ -72,6 +73,14 @@ function renderNotes(result: RunnerResult, context: PdfContext): string {
   return `<p class="note">${renderPointsByCourse(result, context)}<br>${escapeHtml(`${level} ${suggestion}`)}</p>`;
 }
 
+/** Untried courses are left out of a long list, whose chart would be mostly empty. */
+function selectChartCourses({ pointsByCourse }: RunnerResult): Course[] {
+  const isListLong = pointsByCourse.length > MAX_FULL_CHART_COURSE_COUNT;
+  return pointsByCourse
+    .filter(({ attemptCount }) => !isListLong || attemptCount > 0)
+    .map(({ course }) => course);
+}
+
 function renderCardContents(
   result: RunnerResult,
   runColumns: TableColumn<ScoredRun>[],
@@ -84,12 +93,9 @@ function renderCardContents(
   ).map((scoredRuns) => renderTable(runColumns, scoredRuns));
   if (!firstTable) return [heading];
 
-  const chart = renderChoicePath(result.scoredRuns, context.results.courses, CHART_SIZE);
-  const columns = `<div class="row top"><div class="path">${chart}</div><div class="fill">${firstTable}</div></div>`;
-  return [
-    `${heading}${columns}${renderNotes(result, context)}`,
-    ...otherTables.map((table) => `${heading}${table}`),
-  ];
+  const chart = renderChoicePath(result.scoredRuns, selectChartCourses(result), CHART_SIZE);
+  const columns = `<div class="row top"><div class="path">${chart}</div><div class="fill">${firstTable}${renderNotes(result, context)}</div></div>`;
+  return [`${heading}${columns}`, ...otherTables.map((table) => `${heading}${table}`)];
 }
 
 /** The title shares a block with the first card, so that a page never ends on it. */

@@ -48,7 +48,7 @@ function renderChoices(result: RunnerResult, context: PdfContext): string {
     width: CHART_WIDTH,
     fontSize,
   });
-  return `<h2>${labels.choices}</h2>${chart}<h2>${labels.runs}</h2><div class="runs">${renderRuns(result, context)}</div>`;
+  return `<h2>${labels.choices}</h2>${chart}<h2>${labels.runs}</h2>${renderRuns(result, context)}`;
 }
 
 /** One page to hand to a runner. It names no classmate and omits the teacher-only suggestion. */

@@ -6,13 +6,15 @@ import {
   type ScoredRun,
 } from "@waypick/domain";
 
-import { formatDecisionTime, formatPenaltyFormula } from "../text";
+import { explainRunPoints, formatDecisionTime, formatPenaltyFormula } from "../text";
 import { escapeHtml, renderTable, type TableColumn } from "./html";
 import type { PdfContext } from "./pdfContext";
 import { renderOutcome, renderPointsByCourse } from "./runnerParts";
 
 /** The most rows that fit on the page together with the longest names and 12 courses. */
-const MAX_LISTED_RUN_COUNT = 15;
+const MAX_LISTED_RUN_COUNT = 14;
+/** With no more runs than this, there is room for a sentence under each. */
+const MAX_EXPLAINED_RUN_COUNT = 5;
 
 function renderRunList(result: RunnerResult, context: PdfContext): string {
   const { labels } = context;
@@ -24,7 +26,7 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
     },
     {
       header: labels.decision,
-      widthPercent: 8,
+      widthPercent: 9,
       renderCell: ({ decisionSec }) => formatDecisionTime(decisionSec),
     },
     {
@@ -46,7 +48,16 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
       renderCell: (scoredRun) => formatPenaltyFormula(scoredRun) ?? String(scoredRun.points),
     },
   ];
-  return `${renderTable(columns, result.scoredRuns)}<p class="note method">${renderPointsByCourse(result, context)}</p>`;
+  const { scoredRuns } = result;
+  const table =
+    scoredRuns.length <= MAX_EXPLAINED_RUN_COUNT
+      ? renderTable(
+          columns,
+          scoredRuns,
+          (scoredRun) => explainRunPoints(scoredRun, context).sentence,
+        )
+      : `<div class="dense">${renderTable(columns, scoredRuns)}</div>`;
+  return `${table}<p class="note method">${renderPointsByCourse(result, context)}</p>`;
 }
 
 /** "3 × 40 + 1 × 30": the number of runs at each score. */
@@ -82,7 +93,7 @@ function renderCourseTotals(result: RunnerResult, { labels }: PdfContext): strin
     },
   ];
   const rows = result.pointsByCourse.filter(({ attemptCount }) => attemptCount > 0);
-  return renderTable(columns, rows);
+  return `<div class="dense">${renderTable(columns, rows)}</div>`;
 }
 
 /** Lists each run, or totals them by course when the list would not fit on one page. */

@@ -26,7 +26,7 @@ export const STYLES = `
 @media screen { body { max-width: 697px; margin: 48px auto; } }
 * { box-sizing: border-box; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-@media print { body { margin: 0; } }
+@media print { body { margin: 0 1px; } }
 body { font: 11px/14px -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; font-variant-numeric: tabular-nums; color: ${INK}; overflow-wrap: break-word; }
 h1, h2, h3, p { margin: 0; }
 h1 { font-size: 22px; line-height: 26px; letter-spacing: -0.3px; }
@@ -35,7 +35,6 @@ h3 { font-size: 13px; line-height: 16px; }
 svg { display: block; overflow: visible; }
 .block, tr { break-inside: avoid; page-break-inside: avoid; }
 .page { break-before: page; page-break-before: always; }
-.page > .block:first-child > h2 { padding-top: 0; }
 .muted { color: ${MUTED}; font-weight: 400; }
 .note { color: ${MUTED}; font-size: 9.5px; line-height: 13px; }
 .method { padding-top: 8px; }
@@ -63,7 +62,7 @@ td { padding: 3px 5px; border-bottom: 1px solid ${LIGHT_RULE}; }
 .rank.podium { background: #fbbf24; }
 .failure { color: ${DANGER}; font-weight: 700; }
 
-.card { margin-bottom: 8px; padding: 9px 12px; border: 1px solid ${RULE}; border-radius: 10px; }
+.card { margin-bottom: 7px; padding: 7px 12px; border: 1px solid ${RULE}; border-radius: 10px; }
 .card .row { gap: 12px; }
 .card .stat { text-align: right; white-space: nowrap; }
 .card .stat b { font-size: 12px; line-height: 15px; }
@@ -72,17 +71,19 @@ td { padding: 3px 5px; border-bottom: 1px solid ${LIGHT_RULE}; }
 .card table { font-size: 9.5px; line-height: 12px; }
 .card th, .card td { padding: 2.5px 3px; }
 .card .path { flex: none; width: 44%; }
-.card .top, .card > .note { padding-top: 5px; }
+.card .top, .card .note { padding-top: 4px; }
 .explanation { padding: 8px 12px; border-radius: 10px; background: #f5f5f4; }
 .explanations { align-items: stretch; gap: 10px; margin-top: 10px; }
 .explanation b { display: block; font-size: 13px; line-height: 20px; }
-.runs td { padding: 2px 5px; font-size: 10px; }
+.dense td { padding: 2px 5px; font-size: 10px; }
+.noted td { padding: 6px 5px 0; border: 0; }
+td.note { padding: 1px 5px 6px; }
 
 .legend { gap: 5px; padding-top: 6px; color: ${MUTED}; font-size: 10px; }
 .legend span { padding-right: 10px; }
 .bars { padding-bottom: 10px; }
 .bar { gap: 0; font-size: 9.5px; line-height: 11px; }
-.bar span { flex: none; padding-right: 4px; }
+.bar span { flex: none; padding: 2px 4px 2px 0; }
 .bar rect { fill: ${ACCENT}; }
 text { fill: ${INK}; font-weight: 700; }
 text.muted { fill: ${MUTED}; }
