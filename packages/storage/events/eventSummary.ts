@@ -10,6 +10,7 @@ export const eventSummarySchema = z.extend(
     activity: true,
     status: true,
     createdAt: true,
+    startedAt: true,
   }),
   { runnerCount: z.number() },
 );
@@ -17,8 +18,9 @@ export const eventSummarySchema = z.extend(
 export type EventSummary = z.infer<typeof eventSummarySchema>;
 
 export function createEventSummary({ event, runners }: EventConfig): EventSummary {
-  const { id, name, date, activity, status, createdAt } = event;
-  return { id, name, date, activity, status, createdAt, runnerCount: selectListed(runners).length };
+  const { id, name, date, activity, status, createdAt, startedAt } = event;
+  const runnerCount = selectListed(runners).length;
+  return { id, name, date, activity, status, createdAt, startedAt, runnerCount };
 }
 
 export function areSummariesEqual(a: EventSummary, b: EventSummary): boolean {
