@@ -1,0 +1,77 @@
+import { countAttendance, type EventConfig, selectActiveRuns, selectListed } from "@waypick/domain";
+import type { HostEvent } from "@waypick/sync";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Pencil from "lucide-react-native/icons/pencil";
+import UserCheck from "lucide-react-native/icons/user-check";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { useRootNavigation } from "../../routes";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { EventStatusChip } from "../common/EventStatusChip";
+import { Icon } from "../common/Icon";
+import { ListRow } from "../common/ListRow";
+import { Stat } from "../common/Stat";
+
+type StatusCardProps = { hostEvent: HostEvent; config: EventConfig };
+
+export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement {
+  const { t } = useTranslation("dashboard");
+  const navigation = useRootNavigation();
+  const { event } = config;
+  const runners = selectListed(config.runners);
+  const courseCount = selectListed(config.courses).length;
+  const counts = countAttendance(runners);
+  const attendanceSummary = (["absent", "excused"] as const)
+    .filter((attendance) => counts[attendance] > 0)
+    .map((attendance) => t(`attendance.${attendance}`, { count: counts[attendance] }))
+    .join(" · ");
+  const limitText =
+    event.sessionLimitSec === null
+      ? "–"
+      : t("stats.minutes", { minutes: Math.round(event.sessionLimitSec / 60) });
+
+  return (
+    <Card className="px-4 pt-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <EventStatusChip status={event.status} />
+        <ActiveRunChip hostEvent={hostEvent} />
+        <Button
+          variant="plain"
+          isCompact
+          icon={Pencil}
+          label={t("editSetup")}
+          className="-mr-3.5 ml-auto"
+          onPress={() => navigation.navigate("Setup", { eventId: event.id })}
+        />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 pt-1 pb-4">
+        <Stat value={`${counts.present}/${runners.length}`} label={t("stats.present")} />
+        <Stat value={`${courseCount}`} label={t("stats.courses", { count: courseCount })} />
+        <Stat value={limitText} label={t("stats.limit")} />
+        <Stat value={`/${event.gradeMax}`} label={t("stats.grade")} />
+      </View>
+      {runners.length > 0 && (
+        <ListRow
+          hasDivider
+          icon={UserCheck}
+          title={t("attendance.title")}
+          subtitle={attendanceSummary || t("attendance.allPresent")}
+          trailing={<Icon glyph={ChevronRight} color="secondary" />}
+          onPress={() => navigation.navigate("Attendance", { eventId: event.id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ActiveRunChip({ hostEvent }: { hostEvent: HostEvent }): ReactNode {
+  const { t } = useTranslation("dashboard");
+  const count = useStore(hostEvent.store, (state) => selectActiveRuns(state.runs).length);
+  if (count === 0) return null;
+  return <Chip tone="warning" label={t("activeRunCount", { count })} />;
+}
