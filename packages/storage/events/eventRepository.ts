@@ -33,7 +33,7 @@ export type EventRepository = {
   /** Writes the event without retrying. On failure it leaves nothing and resolves to false. */
   importEvent(snapshot: EventSnapshot): Promise<boolean>;
   deleteEvent(eventId: string): Promise<void>;
-  /** The unvalidated text of the event's config and run pages, by key. */
+  /** The unvalidated text of the event's config and run pages, or null where a read fails. */
   readRawValues(eventId: string): Promise<Record<string, string | null>>;
 };
 
@@ -127,7 +127,11 @@ export async function loadEventRepository(context: StorageContext): Promise<Even
 
     async readRawValues(eventId) {
       const pageKeys = await getKeysWithPrefix(storage, getRunPageKeyPrefix(eventId));
-      return Object.fromEntries(await storage.multiGet([getConfigKey(eventId), ...pageKeys]));
+      const textsByKey: Record<string, string | null> = {};
+      for (const key of [getConfigKey(eventId), ...pageKeys]) {
+        textsByKey[key] = await storage.getItem(key).catch(() => null);
+      }
+      return textsByKey;
     },
   };
 }

@@ -5,6 +5,7 @@ import type { EventEntry } from "../../stores/eventsStore";
 import { useServices } from "../../stores/servicesContext";
 import { Banner } from "../common/Banner";
 import { ConfirmSheet } from "../common/ConfirmSheet";
+import { UnsyncedHelperBanner } from "../hosting/UnsyncedHelperBanner";
 import { useEventText } from "./useEventText";
 
 type DeleteEventSheetProps = { entry: EventEntry; onCancel: () => void; onDeleted: () => void };
@@ -35,6 +36,7 @@ export function DeleteEventSheet({
       {entry.summary?.status === "running" && (
         <Banner tone="warning" message={t("delete.running")} />
       )}
+      <UnsyncedHelperBanner eventId={entry.id} />
     </ConfirmSheet>
   );
 }

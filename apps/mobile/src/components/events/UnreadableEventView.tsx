@@ -1,3 +1,4 @@
+import { createFileName } from "@waypick/reports";
 import FileExclamationPoint from "lucide-react-native/icons/file-exclamation-point";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
@@ -5,7 +6,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { usePlatform } from "../../platform";
 import { useRootNavigation } from "../../routes";
 import type { EventEntry } from "../../stores/eventsStore";
 import { useServices } from "../../stores/servicesContext";
@@ -14,29 +14,25 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
 import { ScreenHeader } from "../common/ScreenHeader";
+import { useShareFile } from "../export/useShareFile";
 import { DeleteEventSheet } from "./DeleteEventSheet";
 import { useEventText } from "./useEventText";
 
 export function UnreadableEventView({ entry }: { entry: EventEntry }): ReactElement {
   const { t } = useTranslation(["events", "common"]);
   const navigation = useRootNavigation();
-  const { fileSharing } = usePlatform();
   const { eventsStore } = useServices();
   const { name, details } = useEventText(entry.summary);
-  const [hasShareError, setHasShareError] = useState(false);
+  const { status, shareFile } = useShareFile();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
   async function shareRawValues(): Promise<void> {
-    setHasShareError(false);
-    try {
-      await fileSharing.shareTextFile({
-        fileName: `waypick-${entry.id}.json`,
-        mimeType: "application/json",
-        text: JSON.stringify(await eventsStore.getState().readRawValues(entry.id), null, 2),
-      });
-    } catch {
-      setHasShareError(true);
-    }
+    const rawValues = await eventsStore.getState().readRawValues(entry.id);
+    await shareFile(() => ({
+      fileName: createFileName([name, t("unreadable.fileName")], "json"),
+      mimeType: "application/json",
+      text: JSON.stringify(rawValues, null, 2),
+    }));
   }
 
   return (
@@ -52,8 +48,15 @@ export function UnreadableEventView({ entry }: { entry: EventEntry }): ReactElem
         message={t("unreadable.message")}
       >
         <View className="w-full max-w-90 gap-2">
-          {hasShareError && <Banner tone="danger" message={t("unreadable.shareFailed")} />}
-          <Button icon={Share} label={t("unreadable.share")} onPress={shareRawValues} />
+          {(status === "failed" || status === "unavailable") && (
+            <Banner tone="danger" message={t(`shareErrors.${status}`)} />
+          )}
+          <Button
+            icon={Share}
+            label={t("unreadable.share")}
+            isBusy={status === "working"}
+            onPress={shareRawValues}
+          />
           <Button
             variant="danger"
             icon={Trash}
