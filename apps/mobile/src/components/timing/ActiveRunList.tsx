@@ -1,0 +1,80 @@
+import { type BoardRun, formatDuration, getOverThresholdSec, isLate } from "@waypick/domain";
+import Pencil from "lucide-react-native/icons/pencil";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { useBoardClock, useBoardView } from "./boardContext";
+import { RunListCard } from "./RunListCard";
+import { RunRowTitle } from "./RunRowTitle";
+
+const ROW_CLASS_NAME = "min-h-11 flex-row items-center gap-2.5 border-border border-b py-0.5";
+
+type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
+
+export function ActiveRunList({ onEditRun }: EditRunProps): ReactElement {
+  const { t } = useTranslation("timing");
+  const activeRuns = useBoardView((view) => view.activeRuns);
+  return (
+    <RunListCard
+      title={t("activeRuns.title")}
+      caption={t("activeRuns.order")}
+      emptyMessage={t("activeRuns.empty")}
+      boardRuns={activeRuns}
+      renderItem={({ item }) => <ActiveRunRow {...item} onEditRun={onEditRun} />}
+      initialRowCount={8}
+      className="flex-[5]"
+    />
+  );
+}
+
+const ActiveRunRow = memo(function ActiveRunRow({
+  run,
+  runner,
+  course,
+  onEditRun,
+}: BoardRun & EditRunProps): ReactElement {
+  const { t } = useTranslation("timing");
+  const event = useBoardView((view) => view.event);
+  const isRunLate = useBoardClock((now) => isLate(event, now));
+  const content = (
+    <>
+      <RunRowTitle runner={runner} course={course} note={isRunLate ? t("tile.status.late") : ""} />
+      <DueClock run={run} course={course} />
+    </>
+  );
+  if (!onEditRun) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("activeRuns.editLabel", { name: runner.displayName, course: course.label })}
+      onPress={() => onEditRun(run.id)}
+      className={`${ROW_CLASS_NAME} active:opacity-60`}
+    >
+      {content}
+      <Icon glyph={Pencil} size={16} color="secondary" />
+    </Pressable>
+  );
+});
+
+function DueClock({ run, course }: Pick<BoardRun, "run" | "course">): ReactElement {
+  const { t } = useTranslation("timing");
+  const overSec = useBoardClock((now) => getOverThresholdSec(run, course, now));
+  const duration = formatDuration(Math.abs(overSec));
+  if (overSec <= 0) {
+    return (
+      <Text size="small" color="secondary">
+        {t("activeRuns.dueIn", { duration })}
+      </Text>
+    );
+  }
+  return (
+    <View className="rounded-full bg-over-time px-2.5 py-1">
+      <Text size="caption" weight="semibold" color="onOverTime">
+        {t("activeRuns.overBy", { duration })}
+      </Text>
+    </View>
+  );
+}

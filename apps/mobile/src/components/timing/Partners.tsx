@@ -1,0 +1,56 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { useBoardView } from "./boardContext";
+import type { CourseChoice } from "./useCourseChoice";
+
+export function SelectedPartners({ choice }: { choice: CourseChoice }): ReactNode {
+  const { t } = useTranslation("timing");
+  const shortNamesById = useBoardView((view) => view.shortNamesById);
+  if (choice.partners.length === 0) return null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Text size="small" color="secondary">
+        {t("choice.with")}
+      </Text>
+      {choice.partners.map((partner) => (
+        <Pressable
+          key={partner.id}
+          role="button"
+          aria-label={t("choice.removePartnerLabel", { name: partner.displayName })}
+          onPress={() => choice.removePartner(partner.id)}
+          className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-accent-soft pr-2.5 pl-3 active:opacity-70"
+        >
+          <Text weight="semibold" color="onAccent" numberOfLines={1} className="shrink">
+            {shortNamesById.get(partner.id)}
+          </Text>
+          <Icon glyph={X} size={16} color="onAccent" />
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+export function PartnerPicker({ choice }: { choice: CourseChoice }): ReactElement {
+  const { t } = useTranslation("timing");
+  const shortNamesById = useBoardView((view) => view.shortNamesById);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {choice.candidates.map((runner) => (
+        <Button
+          key={runner.id}
+          variant="secondary"
+          label={shortNamesById.get(runner.id) ?? runner.displayName}
+          accessibilityLabel={t("choice.addPartnerLabel", { name: runner.displayName })}
+          onPress={() => choice.addPartner(runner.id)}
+          className="min-w-[30%] max-w-full"
+        />
+      ))}
+    </View>
+  );
+}

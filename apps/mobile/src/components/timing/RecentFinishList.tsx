@@ -1,0 +1,76 @@
+import {
+  type BoardRun,
+  formatDuration,
+  getElapsedSec,
+  isLate,
+  isOverThreshold,
+} from "@waypick/domain";
+import Pencil from "lucide-react-native/icons/pencil";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "../common/Button";
+import { useBoardView } from "./boardContext";
+import { RunListCard } from "./RunListCard";
+import { RunRowTitle } from "./RunRowTitle";
+import { getRunEnding } from "./runEnding";
+
+type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
+
+export function RecentFinishList({ onEditRun }: EditRunProps): ReactElement {
+  const { t } = useTranslation("timing");
+  const recentFinishes = useBoardView((view) => view.recentFinishes);
+  return (
+    <RunListCard
+      title={t("recentFinishes.title")}
+      emptyMessage={t("recentFinishes.empty")}
+      boardRuns={recentFinishes}
+      renderItem={({ item }) => <RecentFinishRow {...item} onEditRun={onEditRun} />}
+      initialRowCount={4}
+      className="flex-[3]"
+    />
+  );
+}
+
+const RecentFinishRow = memo(function RecentFinishRow({
+  run,
+  runner,
+  course,
+  onEditRun,
+}: BoardRun & EditRunProps): ReactElement {
+  const { t } = useTranslation("timing");
+  const event = useBoardView((view) => view.event);
+  const finishedAt = run.finishedAt ?? run.chosenAt;
+  const ending = getRunEnding(run);
+  const isFinished = ending === "finished";
+  const notes = [
+    ending !== null && !isFinished && t(`ending.${ending}`),
+    isFinished && isOverThreshold(run, course, finishedAt) && t("tile.status.overThreshold"),
+    ending !== "void" && isLate(event, finishedAt) && t("tile.status.late"),
+    run.correctedAt !== null && t("recentFinishes.corrected"),
+  ];
+  return (
+    <View className="min-h-12 flex-row items-center gap-2.5 border-border border-b py-0.5">
+      <RunRowTitle
+        runner={runner}
+        course={course}
+        durationText={formatDuration(getElapsedSec(run.chosenAt, finishedAt))}
+        note={notes.filter(Boolean).join(" · ")}
+      />
+      {onEditRun && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={Pencil}
+          label={t("recentFinishes.edit")}
+          accessibilityLabel={t("recentFinishes.editLabel", {
+            name: runner.displayName,
+            course: course.label,
+          })}
+          onPress={() => onEditRun(run.id)}
+        />
+      )}
+    </View>
+  );
+});

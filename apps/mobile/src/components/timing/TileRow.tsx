@@ -1,0 +1,29 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import type { GridLayout } from "./boardLayout";
+import { RunnerTile } from "./RunnerTile";
+
+export function splitIntoRows(runnerIds: readonly string[], columnCount: number): string[][] {
+  return Array.from({ length: Math.ceil(runnerIds.length / columnCount) }, (_, rowIndex) =>
+    runnerIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+type TileRowProps = { runnerIds: readonly string[]; grid: GridLayout };
+
+export const TileRow = memo(function TileRow({ runnerIds, grid }: TileRowProps): ReactElement {
+  const { columnCount, gap, minRowHeight, maxRowHeight, isSpacious } = grid;
+  return (
+    <View
+      className="flex-1 flex-row"
+      style={{ minHeight: minRowHeight + gap, maxHeight: maxRowHeight + gap }}
+    >
+      {runnerIds.map((runnerId) => (
+        <View key={runnerId} style={{ width: `${100 / columnCount}%`, padding: gap / 2 }}>
+          <RunnerTile runnerId={runnerId} isSpacious={isSpacious} />
+        </View>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,54 @@
+import type { Run, SharedCourse } from "@waypick/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { CourseBadge } from "../common/CourseBadge";
+import { Text } from "../common/Text";
+import { isBadgeLabel } from "./courseLabel";
+import { RunClock, RunProgress } from "./TileClocks";
+import { TILE_STYLES, type TileStatus } from "./tileStatus";
+
+type TileRunDetailsProps = {
+  run: Run;
+  course: SharedCourse;
+  partnerNames: string;
+  status: TileStatus;
+  isSpacious: boolean;
+};
+
+/** The course, the partners and the clock of a running tile. */
+export function TileRunDetails(props: TileRunDetailsProps): ReactElement {
+  const { run, course, partnerNames, status, isSpacious } = props;
+  const { color } = TILE_STYLES[status];
+  const isOverThreshold = status === "overThreshold";
+  const hasBadge = isBadgeLabel(course.label);
+  const details = [partnerNames && `+ ${partnerNames}`, hasBadge ? "" : course.label];
+  const caption = details.filter(Boolean).join(" · ");
+  return (
+    <>
+      {caption !== "" && (
+        // The negative margin keeps the other lines where they are on a tile without a caption.
+        <Text
+          size="caption"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          className="-my-2 shrink-0"
+        >
+          {caption}
+        </Text>
+      )}
+      <View className="flex-row items-center justify-between">
+        <RunClock run={run} color={color} isSpacious={isSpacious} />
+        {hasBadge && (
+          <CourseBadge
+            label={course.label}
+            size={isSpacious ? "medium" : "small"}
+            variant={isOverThreshold ? "onOverTime" : "onRunning"}
+          />
+        )}
+      </View>
+      {!isOverThreshold && <RunProgress run={run} course={course} />}
+    </>
+  );
+}
