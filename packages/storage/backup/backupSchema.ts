@@ -6,7 +6,8 @@ import { hostRunRecordSchema } from "../hostRunRecord";
 
 export const BACKUP_FORMAT = "waypick-backup";
 export const BACKUP_FORMAT_VERSION = 1;
-export const MAX_BACKUP_BYTES = 50_000_000;
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 /** An allowlist: parsing an `EventSnapshot` with it drops the sync bookkeeping. */
 const eventShapeSchema = z.object({

@@ -1,3 +1,3 @@
 export * from "./backupFile";
-export { type Backup, MAX_BACKUP_BYTES } from "./backupSchema";
+export { MAX_BACKUP_MEGABYTES } from "./backupSchema";
 export * from "./planRestore";

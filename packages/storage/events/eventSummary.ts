@@ -26,3 +26,8 @@ export function createEventSummary({ event, runners }: EventConfig): EventSummar
 export function areSummariesEqual(a: EventSummary, b: EventSummary): boolean {
   return (Object.keys(a) as (keyof EventSummary)[]).every((field) => a[field] === b[field]);
 }
+
+export function compareNewestFirst(a: EventSummary, b: EventSummary): number {
+  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
+  return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
+}

@@ -1,4 +1,9 @@
 export { getEventKeyPrefix } from "./eventKeys";
 export * from "./eventRepository";
-export { areSummariesEqual, createEventSummary, type EventSummary } from "./eventSummary";
+export {
+  areSummariesEqual,
+  compareNewestFirst,
+  createEventSummary,
+  type EventSummary,
+} from "./eventSummary";
 export * from "./writeEvents";

@@ -1,5 +1,5 @@
 import { groupBy } from "@waypick/domain";
-import type { EventSummary } from "@waypick/storage";
+import { compareNewestFirst } from "@waypick/storage";
 
 import type { EventEntry } from "../../stores/eventsStore";
 
@@ -27,12 +27,6 @@ function getSection(entry: EventEntry, context: ListContext): Section {
   return entry.summary.date > context.today ? "upcoming" : "earlier";
 }
 
-function compareNewestFirst(a: EventSummary | null, b: EventSummary | null): number {
-  if (!a || !b) return 0;
-  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
-  return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
-}
-
 /** Live sessions come first in Today. Upcoming is soonest first, and the rest newest first. */
 export function buildEventListRows(entries: EventEntry[], context: ListContext): EventListRow[] {
   const entriesBySection = groupBy(entries, (entry) => getSection(entry, context));
@@ -40,7 +34,9 @@ export function buildEventListRows(entries: EventEntry[], context: ListContext):
   for (const section of SECTIONS) {
     const sectionEntries = entriesBySection.get(section);
     if (!sectionEntries) continue;
-    sectionEntries.sort((a, b) => compareNewestFirst(a.summary, b.summary));
+    sectionEntries.sort((a, b) =>
+      a.summary && b.summary ? compareNewestFirst(a.summary, b.summary) : 0,
+    );
     if (section === "upcoming") sectionEntries.reverse();
 
     rows.push({ type: "header", key: section });
