@@ -12,6 +12,8 @@ export type CsvTable = CsvCell[][];
 export type CsvColumn<TRow> = { header: string; getCell(row: TRow): CsvCell };
 
 const BYTE_ORDER_MARK = "\ufeff";
+/** papaparse's default pattern misses a formula that contains a line break. */
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
 /** A column rather than a first line, so that the header stays on row 1 for imports. */
 export function getProvisionalColumns(
@@ -35,6 +37,6 @@ export function buildTable<TRow>(
 
 export function formatCsv(table: CsvTable, decimalSeparator: DecimalSeparator): string {
   const delimiter = decimalSeparator === "," ? ";" : ",";
-  const text = Papa.unparse(table, { delimiter, newline: "\r\n", escapeFormulae: true });
+  const text = Papa.unparse(table, { delimiter, newline: "\r\n", escapeFormulae: FORMULA_PREFIX });
   return `${BYTE_ORDER_MARK}${text}`;
 }

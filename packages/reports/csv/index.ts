@@ -1,3 +1,4 @@
 export type { CsvTable } from "./csvTable";
+export * from "./pendingRunsCsv";
 export * from "./runnersCsv";
 export * from "./runsCsv";
