@@ -1,5 +1,9 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { type ReactElement, useMemo } from "react";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { type ReactElement, useCallback, useMemo } from "react";
 
 import { AttendanceScreen } from "../components/attendance/AttendanceScreen";
 import { TickProvider } from "../components/common/useTickValue";
@@ -10,11 +14,13 @@ import { ExportScreen } from "../components/export/ExportScreen";
 import { HelperSummaryScreen } from "../components/join/HelperSummaryScreen";
 import { HelperTimingScreen } from "../components/join/HelperTimingScreen";
 import { JoinScreen } from "../components/join/JoinScreen";
+import { useJoinLinks } from "../components/join/useJoinLinks";
 import { ResultsScreen } from "../components/results/ResultsScreen";
 import { RunnerDetailScreen } from "../components/results/RunnerDetailScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { SetupScreen } from "../components/setup/SetupScreen";
 import { TimingScreen } from "../components/timing/TimingScreen";
+import type { RootParamList } from "../routes";
 import { useThemeColors } from "../theme/ThemeProvider";
 import { RootStack } from "./RootStack";
 
@@ -28,8 +34,11 @@ export function RootNavigator(): ReactElement {
     [background],
   );
 
+  const navigationRef = useNavigationContainerRef<RootParamList>();
+  useJoinLinks(useCallback((link) => navigationRef.navigate("Join", link), [navigationRef]));
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <RootStack.Navigator screenLayout={({ children }) => <TickProvider>{children}</TickProvider>}>
         <RootStack.Screen name="Events" component={EventsScreen} />
         <RootStack.Screen name="Setup" component={SetupScreen} options={NO_SWIPE_BACK} />

@@ -1,7 +1,7 @@
 import type { HostEvent } from "@waypick/sync";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Switch, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useThemeColors } from "../../theme/ThemeProvider";
@@ -10,6 +10,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { DeviceList } from "./DeviceList";
+import { HostingToggle } from "./HostingToggle";
 import { JoinDetails } from "./JoinDetails";
 import { PermissionBanner } from "./PermissionBanner";
 import { useHostingSection } from "./useHostingSection";
@@ -46,25 +47,7 @@ export function HostingSection({ hostEvent }: { hostEvent: HostEvent }): ReactEl
   return (
     <View className="gap-3">
       <Card className="gap-3 p-4">
-        <View className="min-h-11 flex-row items-center gap-3">
-          <View className="flex-1">
-            <Text size="heading" weight="semibold">
-              {t("toggle.label")}
-            </Text>
-            <Text size="small" color="secondary">
-              {t("toggle.hint")}
-            </Text>
-          </View>
-          <Switch
-            aria-label={t("toggle.label")}
-            value={isHosted}
-            onValueChange={setIsHosted}
-            hitSlop={12}
-            trackColor={{ false: colors.control, true: colors.accent }}
-            ios_backgroundColor={colors.control}
-            thumbColor={colors.onBar}
-          />
-        </View>
+        <HostingToggle isOn={isHosted} onChange={setIsHosted} />
         {otherEventName !== undefined && (
           <Banner tone="neutral" message={t("otherEvent", { name: otherEventName })} />
         )}

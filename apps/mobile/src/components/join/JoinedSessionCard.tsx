@@ -12,10 +12,13 @@ import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { HelperSyncChip } from "./HelperSyncChip";
 
-export function JoinedSessionCard({ session }: { session: HelperSession }): ReactElement {
+type JoinedSessionCardProps = { session: HelperSession; isActive: boolean };
+
+export function JoinedSessionCard({ session, isActive }: JoinedSessionCardProps): ReactElement {
   const { t, i18n } = useTranslation("join");
   const navigation = useRootNavigation();
   const event = useStore(session.store, (state) => state.event);
+  const hasPendingUpserts = useStore(session.store, (state) => state.pendingCount > 0);
   return (
     <Card>
       <Pressable
@@ -35,7 +38,7 @@ export function JoinedSessionCard({ session }: { session: HelperSession }): Reac
               {t("joined.subtitle", { date: formatCalendarDate(event.date, i18n) })}
             </Text>
           </View>
-          <HelperSyncChip session={session} />
+          {(isActive || hasPendingUpserts) && <HelperSyncChip session={session} />}
         </View>
       </Pressable>
     </Card>

@@ -21,8 +21,8 @@ export function JoinedSessionList(): ReactNode {
   return (
     <View className="gap-2">
       <SectionLabel>{t("joined.title")}</SectionLabel>
-      {sessions.map((session) => (
-        <JoinedSessionCard key={session.eventId} session={session} />
+      {sessions.map((session, index) => (
+        <JoinedSessionCard key={session.eventId} session={session} isActive={index === 0} />
       ))}
       {unreadableEventIds.map((eventId) => (
         <Banner

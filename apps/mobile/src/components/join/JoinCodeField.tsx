@@ -1,0 +1,90 @@
+import { extractJoinCode, JOIN_CODE_LENGTH } from "@waypick/sync";
+import { type ReactElement, type Ref, useContext, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { useThemeScheme } from "../../theme/ThemeProvider";
+import { FocusedFieldContext } from "../common/FormScrollView";
+import { SectionLabel } from "../common/SectionLabel";
+import { Text } from "../common/Text";
+
+const DIGIT_INDEXES = Array.from({ length: JOIN_CODE_LENGTH }, (_, index) => index);
+
+// iOS sends no touch to a view whose opacity is 0.01 or less.
+const styles = StyleSheet.create({ hiddenInput: { opacity: 0.02, color: "transparent" } });
+
+type JoinCodeFieldProps = {
+  ref: Ref<TextInput>;
+  value: string;
+  /** Marks the digits without a message, for a refusal that is shown elsewhere. */
+  isInvalid: boolean;
+  error: string | null;
+  onChangeText: (code: string) => void;
+  onSubmitEditing: () => void;
+};
+
+/** One box for each digit, under a single invisible input, so that paste and backspace work. */
+export function JoinCodeField({
+  value,
+  isInvalid,
+  onChangeText,
+  error,
+  ...inputProps
+}: JoinCodeFieldProps): ReactElement {
+  const { t } = useTranslation("join");
+  const scheme = useThemeScheme();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function getBorderClassName(index: number): string {
+    if (isInvalid || error) return "border-2 border-danger";
+    const isNextDigit = isFocused && index === Math.min(value.length, JOIN_CODE_LENGTH - 1);
+    return isNextDigit ? "border-2 border-accent" : "border border-border-strong";
+  }
+
+  return (
+    <View ref={fieldRef} collapsable={false} className="gap-2">
+      <SectionLabel>{t("code.label")}</SectionLabel>
+      <View>
+        <View aria-hidden className="flex-row gap-2.5">
+          {DIGIT_INDEXES.map((index) => (
+            <View
+              key={index}
+              className={`min-h-17 flex-1 items-center justify-center rounded-button bg-surface ${getBorderClassName(index)}`}
+            >
+              <Text size="headline" weight="bold">
+                {value[index] ?? " "}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          aria-label={t("code.label")}
+          value={value}
+          onChangeText={(text) => onChangeText(extractJoinCode(text))}
+          onFocus={() => {
+            setIsFocused(true);
+            setFocusedField(fieldRef.current);
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            setFocusedField(null);
+          }}
+          inputMode="numeric"
+          returnKeyType="go"
+          autoComplete="off"
+          caretHidden
+          keyboardAppearance={scheme}
+          style={[StyleSheet.absoluteFill, styles.hiddenInput]}
+          {...inputProps}
+        />
+      </View>
+      {error !== null && (
+        <Text role="alert" aria-live="polite" size="small" weight="medium" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
