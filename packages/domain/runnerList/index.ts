@@ -1,4 +1,5 @@
 export { assignColumnRole, type ColumnMapping, type ColumnRole, getColumnRole } from "./columns";
 export * from "./parseRunnerList";
-export * from "./reviewRows";
+export * from "./paste";
+export type { ReviewedRow } from "./reviewRows";
 export * from "./shortNames";

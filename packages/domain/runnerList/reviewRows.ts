@@ -14,7 +14,7 @@ export type RowEdits = ReadonlyMap<string, RunnerRow | null>;
 export type RowReview = {
   rows: ReviewedRow[];
   alreadyListedKeys: string[];
-  tooLongCount: number;
+  tooLongRows: ReviewedRow[];
   /** How far the listed runners and `rows` together exceed MAX_RUNNER_COUNT. */
   excessCount: number;
 };
@@ -60,7 +60,7 @@ export function reviewRows(
   return {
     rows,
     alreadyListedKeys: rows.filter((row) => row.flag === "alreadyListed").map((row) => row.key),
-    tooLongCount: rows.filter(getLengthFlag).length,
+    tooLongRows: rows.filter(getLengthFlag),
     excessCount: Math.max(0, listedRunners.length + rows.length - MAX_RUNNER_COUNT),
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { moveRecord, sortRunnersByName, upsertRecord } from "./draftLists";
+import { moveRecord, restoreRecord, sortRunnersByName, upsertRecord } from "./draftLists";
 
 const records = [{ id: "a" }, { id: "b" }, { id: "c" }];
 
@@ -37,5 +37,11 @@ describe("sortRunnersByName", () => {
       "Élise",
       "Zoé",
     ]);
+  });
+});
+
+describe("restoreRecord", () => {
+  it("inserts the record at its initial index", () => {
+    expect(restoreRecord([{ id: "a" }, { id: "c" }], records, "b")).toEqual(records);
   });
 });

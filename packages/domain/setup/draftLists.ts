@@ -25,3 +25,14 @@ export function sortRunnersByName(runners: readonly RunnerDraft[], locale: strin
   const collator = new Intl.Collator(locale, { numeric: true });
   return [...runners].sort((a, b) => collator.compare(a.displayName, b.displayName));
 }
+
+/** Puts the record `recordId` of `initialRecords` back into `records`, at its initial index. */
+export function restoreRecord<TRecord extends { id: string }>(
+  records: readonly TRecord[],
+  initialRecords: readonly TRecord[],
+  recordId: string,
+): TRecord[] {
+  const index = initialRecords.findIndex(({ id }) => id === recordId);
+  const restoredRecords = initialRecords.filter(({ id }) => id === recordId);
+  return [...records.slice(0, index), ...restoredRecords, ...records.slice(index)];
+}

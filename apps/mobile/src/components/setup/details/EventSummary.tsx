@@ -1,0 +1,61 @@
+import { formatCalendarDate } from "@waypick/i18n";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, View } from "react-native";
+
+import { ACTIVITY_ICONS } from "../../common/activityIcons";
+import { Icon } from "../../common/Icon";
+import { Text } from "../../common/Text";
+import { useKeyboardVisibility } from "../../common/useKeyboardVisibility";
+import { useSetupState } from "../setupStore";
+import { useEventForm } from "../useEventForm";
+import { EventNameField } from "./EventDetailsFields";
+
+/** Opens the details sheet. An event that opened with no name also gets its name field here. */
+export function EventSummary(): ReactElement {
+  const { t, i18n } = useTranslation(["setup", "common"]);
+  const { form, errorMessages } = useEventForm();
+  const setSheet = useSetupState((state) => state.setSheet);
+  const [hasNameField] = useState(form.name === "");
+  const isKeyboardVisible = useKeyboardVisibility();
+  const activity = t(`common:activity.${form.activity}`);
+  const summary = `${formatCalendarDate(form.date, i18n)} · ${activity}`;
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setSheet({ type: "details" });
+  }
+
+  return (
+    <View className="gap-2 px-4 pt-1">
+      {hasNameField && <EventNameField />}
+      {!isKeyboardVisible && (
+        <Pressable
+          role="button"
+          aria-label={t("details.open", { summary: `${form.name} ${summary}`.trim() })}
+          onPress={openSheet}
+          className="min-h-11 flex-row items-center gap-3 rounded-card border border-border bg-surface px-4 py-2.5 active:opacity-70"
+        >
+          <Icon glyph={ACTIVITY_ICONS[form.activity]} size={22} />
+          <View className="flex-1">
+            {!hasNameField && (
+              <Text size="heading" weight="semibold" numberOfLines={1}>
+                {form.name}
+              </Text>
+            )}
+            <Text size="small" color="secondary" numberOfLines={1}>
+              {summary}
+            </Text>
+          </View>
+          <Icon glyph={ChevronDown} />
+        </Pressable>
+      )}
+      {!hasNameField && errorMessages.name && (
+        <Text role="alert" size="small" weight="medium" color="danger">
+          {errorMessages.name}
+        </Text>
+      )}
+    </View>
+  );
+}

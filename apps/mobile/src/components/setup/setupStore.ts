@@ -1,0 +1,105 @@
+import {
+  type ConfigRefusal,
+  type CourseDraft,
+  createEventForm,
+  createPaste,
+  createSetupDraft,
+  type EventData,
+  type EventForm,
+  hasPastedText,
+  type Paste,
+  type RunnerDraft,
+  type SetupDraft,
+} from "@waypick/domain";
+import { createContext, useContext } from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
+
+export type SetupTab = "Runners" | "Courses" | "Scoring";
+
+export type SetupSheet =
+  | { type: "details" }
+  | { type: "pendingPaste" }
+  | { type: "rescoring"; runCount: number }
+  | { type: "refusal"; reason: ConfigRefusal["reason"]; name: string; isAtSave: boolean };
+
+/** The runner list and paste box as they were before the change that `message` describes. */
+export type RunnerUndo = { message: string; runners: readonly RunnerDraft[]; paste: Paste };
+
+export type SetupState = {
+  /** The event as it is now: runs keep arriving while setup is open. */
+  getData: () => EventData;
+  initialDraft: SetupDraft;
+  eventForm: EventForm;
+  runners: readonly RunnerDraft[];
+  courses: readonly CourseDraft[];
+  paste: Paste;
+  runnerUndo: RunnerUndo | null;
+  sheet: SetupSheet | null;
+  hasAttemptedSave: boolean;
+  updateEventForm(fields: Partial<EventForm>): void;
+  setRunners(runners: readonly RunnerDraft[], undoMessage?: string): void;
+  setCourses(courses: readonly CourseDraft[]): void;
+  setPaste(paste: Paste): void;
+  /** Appends `runners` and empties the paste box. */
+  addPastedRunners(runners: readonly RunnerDraft[], undoMessage: string): void;
+  undoRunnerChange(): void;
+  setSheet(sheet: SetupSheet | null): void;
+};
+
+export type SetupStore = StoreApi<SetupState>;
+
+export function createSetupStore(getData: () => EventData): SetupStore {
+  const initialDraft = createSetupDraft(getData());
+  return createStore<SetupState>((set, get) => ({
+    getData,
+    initialDraft,
+    eventForm: createEventForm(initialDraft.event),
+    runners: initialDraft.runners,
+    courses: initialDraft.courses,
+    paste: createPaste(""),
+    runnerUndo: null,
+    sheet: null,
+    hasAttemptedSave: false,
+
+    updateEventForm: (fields) => set({ eventForm: { ...get().eventForm, ...fields } }),
+    setCourses: (courses) => set({ courses }),
+    setPaste: (paste) => set({ paste, runnerUndo: null }),
+    setSheet: (sheet) => set({ sheet }),
+
+    setRunners(runners, message) {
+      const previous = { runners: get().runners, paste: get().paste };
+      set({ runners, runnerUndo: message === undefined ? null : { ...previous, message } });
+    },
+
+    addPastedRunners(runners, undoMessage) {
+      get().setRunners([...get().runners, ...runners], undoMessage);
+      set({ paste: createPaste("") });
+    },
+
+    undoRunnerChange() {
+      const undo = get().runnerUndo;
+      if (undo) set({ runners: undo.runners, paste: undo.paste, runnerUndo: null });
+    },
+  }));
+}
+
+export function selectHasChanges(state: SetupState): boolean {
+  const { initialDraft: initial, eventForm, runners, courses, paste } = state;
+  const initialValues = [createEventForm(initial.event), initial.runners, initial.courses];
+  return (
+    hasPastedText(paste) ||
+    JSON.stringify([eventForm, runners, courses]) !== JSON.stringify(initialValues)
+  );
+}
+
+export const SetupStoreContext = createContext<SetupStore | null>(null);
+
+export function useSetupStore(): SetupStore {
+  const store = useContext(SetupStoreContext);
+  if (store === null) throw new Error("useSetupStore requires a SetupStoreContext provider");
+  return store;
+}
+
+export function useSetupState<TValue>(selector: (state: SetupState) => TValue): TValue {
+  return useStore(useSetupStore(), selector);
+}
