@@ -113,7 +113,7 @@ describe("correctRun with runSec", () => {
     expect(applyCorrection({ runSec: 501 }).refusal).toEqual({ reason: "futureTime" });
   });
 
-  it.each([0, -5, 1.5, Number.NaN])("refuses runSec %d", (runSec) => {
+  it.each([0, -5, 1.5, 86_401, Number.NaN])("refuses runSec %d", (runSec) => {
     expect(applyCorrection({ runSec }).refusal).toEqual({ reason: "invalidRunSec" });
   });
 });

@@ -55,7 +55,7 @@ function getInterval(
 }
 
 /** Returns `run` with `correction` applied, without validation or a new version. */
-export function previewCorrection(run: Run, correction: RunCorrection, now: number): Run {
+function applyCorrection(run: Run, correction: RunCorrection, now: number): Run {
   const { courseId = run.courseId, runnerId = run.runnerId, outcome } = correction;
   const interval = getInterval(run, correction, now);
   const isDecisionMeasured =
@@ -109,7 +109,7 @@ export function correctRun(
       previousRun === editedRun
         ? correction
         : getPartnerCorrection(editedRun, previousRun, correction);
-    const run = previewCorrection(previousRun, runCorrection, context.now);
+    const run = applyCorrection(previousRun, runCorrection, context.now);
     if (CORRECTABLE_FIELDS.every((field) => run[field] === previousRun[field])) continue;
 
     const refusal = validateCorrectedRun(data, previousRun, run, context.now);

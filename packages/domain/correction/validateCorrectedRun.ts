@@ -7,8 +7,10 @@ export type CorrectionRefusal =
   | { reason: "runnerAbsent" | "runnerExcused"; runnerId: string }
   | { reason: "overlap"; overlappingRun: Run };
 
+const MAX_RUN_SEC = 24 * 3600;
+
 export function isValidRunSec(runSec: number): boolean {
-  return Number.isSafeInteger(runSec) && runSec > 0;
+  return Number.isInteger(runSec) && runSec > 0 && runSec <= MAX_RUN_SEC;
 }
 
 /** Returns why `run` cannot replace `previousRun` (null for an added run), or null if it can. */

@@ -1,0 +1,52 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { SegmentedControl } from "./SegmentedControl";
+import { TextField } from "./TextField";
+import type { RunnerFilter } from "./useRunnerFilter";
+
+export function RunnerFilterBar({ filter }: { filter: RunnerFilter }): ReactElement {
+  const { t } = useTranslation(["timing", "common"]);
+  return (
+    <View className="flex-row items-center gap-2">
+      <TextField
+        label={t("filter.search")}
+        isLabelHidden
+        placeholder={t("filter.placeholder")}
+        value={filter.query}
+        onChangeText={filter.setQuery}
+        autoCorrect={false}
+        clearButtonMode="always"
+        returnKeyType="search"
+        selectTextOnFocus
+        className="min-w-28 flex-1"
+      />
+      {filter.groups.length > 1 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" className="max-w-[64%] grow-0">
+          <SegmentedControl
+            label={t("filter.groups")}
+            options={[
+              { value: null, label: t("common:allGroups") },
+              ...filter.groups.map((value) => ({ value, label: value || t("common:noGroup") })),
+            ]}
+            value={filter.group}
+            onChange={filter.setGroup}
+          />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+export function NoMatchingRunners({ filter }: { filter: RunnerFilter }): ReactElement {
+  const { t } = useTranslation("timing");
+  return (
+    <EmptyState icon={SearchX} title={t("filter.noMatch")} message={t("filter.noMatchMessage")}>
+      <Button variant="secondary" label={t("filter.clear")} onPress={filter.clearFilter} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Run } from "@waypick/domain";
+import type { HostEvent } from "@waypick/sync";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { ChoiceField } from "./ChoiceField";
+import { CourseField, OutcomeField, TimeField } from "./RunFormFields";
+import { RunFormFrame } from "./RunFormFrame";
+import { RunnerField, RunnerPickerSheet } from "./RunnerField";
+import { createCorrectionCommand, createRunForm, isResumed } from "./runForm";
+import type { Scope } from "./ScopeField";
+import { useRunForm } from "./useRunForm";
+import { useRunText } from "./useRunText";
+
+type CorrectionFormSheetProps = {
+  hostEvent: HostEvent;
+  run: Run;
+  scope: Scope;
+  scopeField: ReactNode;
+  onClose: () => void;
+};
+
+export function CorrectionFormSheet({
+  hostEvent,
+  run,
+  scope,
+  scopeField,
+  onClose,
+}: CorrectionFormSheetProps): ReactElement {
+  const { t } = useTranslation(["runEditor", "common"]);
+  const data = useStore(hostEvent.store);
+  const { getRunnerName, describeRun, describeRefusal } = useRunText(data);
+  const state = useRunForm(hostEvent, () => createRunForm(run), onClose);
+  const { form, initialForm, formRefusal, updateForm, executeCommand } = state;
+  const [isPickingRunner, setIsPickingRunner] = useState(false);
+  const canMoveEitherEndpoint =
+    form.timeText !== initialForm.timeText && form.outcome !== "running";
+
+  return (
+    <>
+      <RunFormFrame
+        title={getRunnerName(run.runnerId)}
+        subtitle={describeRun(run)}
+        saveLabel={t("common:actions.save")}
+        isDirty={state.isDirty}
+        errorMessage={formRefusal && describeRefusal(formRefusal)}
+        onSave={() =>
+          executeCommand(createCorrectionCommand(form, initialForm, { runId: run.id, scope }))
+        }
+        onClose={onClose}
+      >
+        {scopeField}
+        {!isResumed(form, initialForm) && <TimeField data={data} state={state} />}
+        {canMoveEitherEndpoint && (
+          <ChoiceField
+            label={t("form.endpoint.label")}
+            options={[
+              { value: "finish", label: t("form.endpoint.finish") },
+              { value: "start", label: t("form.endpoint.start") },
+            ]}
+            value={form.movedEndpoint}
+            onChange={(movedEndpoint) => updateForm({ movedEndpoint })}
+          />
+        )}
+        <CourseField data={data} state={state} />
+        <OutcomeField data={data} state={state} canVoid />
+        <RunnerField name={getRunnerName(form.runnerId)} onPress={() => setIsPickingRunner(true)} />
+      </RunFormFrame>
+      {isPickingRunner && (
+        <RunnerPickerSheet
+          runners={data.runners}
+          selectedRunnerId={form.runnerId}
+          onSelect={(runnerId) => {
+            updateForm({ runnerId });
+            setIsPickingRunner(false);
+          }}
+          onClose={() => setIsPickingRunner(false)}
+        />
+      )}
+    </>
+  );
+}
