@@ -8,7 +8,7 @@ import type { I18n } from "./createI18n";
 export function formatCalendarDate(
   date: string,
   i18n: I18n,
-  length: "short" | "long" = "short",
+  length: "short" | "medium" | "long" = "short",
 ): string {
   return dayjs(date)
     .locale(i18n.language)

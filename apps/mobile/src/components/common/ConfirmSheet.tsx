@@ -8,6 +8,7 @@ import { Text } from "./Text";
 
 type ConfirmSheetProps = {
   title: string;
+  subtitle?: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -19,6 +20,7 @@ type ConfirmSheetProps = {
 
 export function ConfirmSheet({
   title,
+  subtitle,
   message,
   confirmLabel,
   cancelLabel,
@@ -31,6 +33,7 @@ export function ConfirmSheet({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       onClose={onCancel}
       footer={
         <ButtonRow>

@@ -12,6 +12,7 @@ import { useLayout } from "./useLayout";
 type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  isTitleLarge?: boolean;
   help: HelpContent;
   /** Replaces the back button. */
   leading?: ReactNode;
@@ -21,6 +22,7 @@ type ScreenHeaderProps = {
 export function ScreenHeader({
   title,
   subtitle,
+  isTitleLarge = false,
   help,
   leading,
   actions,
@@ -40,7 +42,12 @@ export function ScreenHeader({
         />
       )}
       <View className="flex-1 px-1">
-        <Text role="heading" size="title" weight="semibold" numberOfLines={1}>
+        <Text
+          role="heading"
+          size={isTitleLarge ? "figure" : "title"}
+          weight={isTitleLarge ? "bold" : "semibold"}
+          numberOfLines={1}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
