@@ -1,7 +1,7 @@
 import type { Run } from "../run";
 import type { RunConflict } from "./runConflictSchema";
 
-export type ConflictRecord = { run: Run; conflicts: readonly RunConflict[] };
+export type ConflictRecord = { run: Run; conflicts: RunConflict[] };
 
 export type ConflictSource = {
   runs: readonly Run[];

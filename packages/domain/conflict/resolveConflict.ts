@@ -1,5 +1,7 @@
 import { type CommandContext, createRunChange, type Run } from "../run";
 import type { Conflict, ConflictAnswer, ConflictRecord, ConflictSource } from "./conflictTypes";
+import type { RunConflict } from "./runConflictSchema";
+import { areOutcomesEquivalent } from "./selectConflicts";
 
 type Context = Pick<CommandContext, "now" | "deviceId">;
 
@@ -34,6 +36,16 @@ function getAnsweredRun(conflict: Conflict, answer: ConflictAnswer, context: Con
   }
 }
 
+/**
+ * Returns the stored conflicts that outlive a teacher's override of `run`. A version equivalent to
+ * `run` was never a question, and the override must not turn it into one.
+ */
+export function getConflictsAfterOverride({ run, conflicts }: ConflictRecord): RunConflict[] {
+  return conflicts.filter(
+    (conflict) => conflict.kind !== "supersededVersion" || !areOutcomesEquivalent(run, conflict),
+  );
+}
+
 /** Whether `answer` can be offered. Voiding an active run would hide a runner who is still out. */
 export function isAnswerAvailable(conflict: Conflict, answer: ConflictAnswer): boolean {
   if (conflict.kind === "clockChange") return answer === "keep" || conflict.alternativeRun !== null;
@@ -50,10 +62,7 @@ export function resolveConflict(
 ): ConflictRecord {
   const run = getAnsweredRun(conflict, answer, context);
   const answeredConflict = "storedConflict" in conflict ? conflict.storedConflict : null;
-  const isFinishReplaced = run.finishedAt !== recordsByRunId.get(run.id)?.run.finishedAt;
-  const conflicts = (recordsByRunId.get(run.id)?.conflicts ?? []).filter(
-    (other) =>
-      other !== answeredConflict && !(isFinishReplaced && other.kind === "duplicateFinish"),
-  );
-  return { run, conflicts };
+  const record = recordsByRunId.get(run.id) ?? { run, conflicts: [] };
+  const conflicts = run === record.run ? record.conflicts : getConflictsAfterOverride(record);
+  return { run, conflicts: conflicts.filter((other) => other !== answeredConflict) };
 }

@@ -2,19 +2,15 @@ import * as z from "zod/mini";
 
 import { deviceIdSchema, timestampSchema } from "../common";
 
-/** The fields of a run that a helper can change after the start, and the device that wrote them. */
-const outcomeShape = {
-  deviceId: deviceIdSchema,
-  status: z.enum(["running", "finished", "void"]),
-  finishedAt: z.nullable(timestampSchema),
-};
-
 /** What the host stores with a run when an upsert leaves a question that the runs cannot show. */
 export const runConflictSchema = z.discriminatedUnion("kind", [
-  /** A concurrent version that is not the stored one. */
-  z.object({ kind: z.literal("supersededVersion"), ...outcomeShape }),
-  /** A superseded finish close to the stored one. It matters only if the stored one is undone. */
-  z.object({ kind: z.literal("duplicateFinish"), ...outcomeShape }),
+  /** The outcome that a device wrote concurrently with the stored version. */
+  z.object({
+    kind: z.literal("supersededVersion"),
+    deviceId: deviceIdSchema,
+    status: z.enum(["running", "finished", "void"]),
+    finishedAt: z.nullable(timestampSchema),
+  }),
   /** The device's clock offset moved by `shiftMs` between the tap and its arrival. */
   z.object({
     kind: z.literal("clockChange"),
@@ -29,4 +25,4 @@ export const runConflictSchema = z.discriminatedUnion("kind", [
 ]);
 
 export type RunConflict = z.infer<typeof runConflictSchema>;
-export type VersionConflict = Extract<RunConflict, { status: string }>;
+export type VersionConflict = Extract<RunConflict, { kind: "supersededVersion" }>;

@@ -1,7 +1,7 @@
 import { groupBy } from "../common";
 import { areRunsOverlapping, isUndoneStart, type Run, selectCountedRuns } from "../run";
 import type { Conflict, ConflictSource } from "./conflictTypes";
-import type { RunConflict, VersionConflict } from "./runConflictSchema";
+import type { RunConflict } from "./runConflictSchema";
 
 const DUPLICATE_FINISH_TOLERANCE_MS = 2000;
 
@@ -25,13 +25,6 @@ export function findOverlappingVoidRun(runs: readonly Run[], run: Run): Run | un
   );
 }
 
-function isVersionConflictOpen(run: Run, conflict: VersionConflict): boolean {
-  if (areOutcomesEquivalent(run, conflict)) return false;
-  if (conflict.kind === "supersededVersion") return true;
-  // The teacher overrode a finish that the duplicate agreed with, which answers for both.
-  return run.correctedAt === null && (run.status === "running" || run.status === "finished");
-}
-
 function deriveStoredConflict(
   runs: readonly Run[],
   run: Run,
@@ -39,9 +32,8 @@ function deriveStoredConflict(
 ): Conflict | null {
   const id = `${run.id}:${storedConflict.kind}:${storedConflict.deviceId}`;
   switch (storedConflict.kind) {
-    case "supersededVersion":
-    case "duplicateFinish": {
-      if (!isVersionConflictOpen(run, storedConflict)) return null;
+    case "supersededVersion": {
+      if (areOutcomesEquivalent(run, storedConflict)) return null;
       const { deviceId, status, finishedAt } = storedConflict;
       const alternativeRun = { ...run, deviceId, status, finishedAt, abandonReason: null };
       return { id, run, kind: "version", storedConflict, alternativeRun };

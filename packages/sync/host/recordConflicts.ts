@@ -7,7 +7,7 @@ import {
 import { type HostRunRecord, MAX_RUN_CONFLICT_COUNT } from "@waypick/storage";
 
 export function isVersionConflict(conflict: RunConflict): conflict is VersionConflict {
-  return conflict.kind === "supersededVersion" || conflict.kind === "duplicateFinish";
+  return conflict.kind === "supersededVersion";
 }
 
 /** A record holds one conflict per kind and device, so `conflict` replaces an earlier one. */
@@ -33,10 +33,9 @@ export function addVersionConflict(record: HostRunRecord, version: Run): HostRun
       `version.status of run ${version.id} is "abandoned", which no helper supersedes`,
     );
   }
-  const clearedRecord = removeVersionConflict(record, deviceId);
-  const isEquivalent = areOutcomesEquivalent(record.run, version);
-  if (isEquivalent && status !== "finished") return clearedRecord;
-
-  const kind = isEquivalent ? "duplicateFinish" : "supersededVersion";
-  return addConflict(clearedRecord, { kind, deviceId, status, finishedAt });
+  // An equivalent finish is kept, and is not listed: it matters if the stored finish is undone.
+  if (status !== "finished" && areOutcomesEquivalent(record.run, version)) {
+    return removeVersionConflict(record, deviceId);
+  }
+  return addConflict(record, { kind: "supersededVersion", deviceId, status, finishedAt });
 }
