@@ -3,3 +3,4 @@ export * from "./parseRunnerList";
 export * from "./paste";
 export type { ReviewedRow } from "./reviewRows";
 export * from "./shortNames";
+export { foldText } from "./text";
