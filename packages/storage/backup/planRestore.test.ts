@@ -153,3 +153,15 @@ it("restores a copy beside an unreadable event", async () => {
   expect(item.action).toBe("copy");
   expect(entries.get(`event/${lesson.event.id}/runs/0`)).toBe("{bad");
 });
+
+it.each([
+  ["Riverside Park", "Riverside Park (2)"],
+  [`a${"🧭".repeat(29)}`, `a${"🧭".repeat(27)} (2)`],
+])("names a copy of %s within the length limit", async (name, expectedName) => {
+  const { repository } = await startRepository();
+  await restoreEvents(repository, [editedLesson]);
+
+  const [item] = await restoreEvents(repository, [{ ...lesson, event: { ...lesson.event, name } }]);
+
+  expect(item.snapshot.config.event.name).toBe(expectedName);
+});

@@ -27,7 +27,8 @@ export function DeleteEventSheet({
   return (
     <ConfirmSheet
       title={t("delete.title", { name })}
-      message={entry.summary ? `${details}\n${t("delete.message")}` : t("delete.message")}
+      subtitle={entry.summary ? details : undefined}
+      message={t("delete.message")}
       confirmLabel={t("common:actions.delete")}
       isDestructive
       onConfirm={deleteEvent}

@@ -37,11 +37,11 @@ export function EventCardHeader({
 
   return (
     <View className="flex-row items-center">
-      {/* With a Pressable, the end of a swipe would also count as a press. */}
+      {/* A Pressable would also fire at the end of a swipe. RectButton takes no aria-* props. */}
       <RectButton
         accessible
-        role="button"
-        aria-label={`${name}, ${details}, ${statusText}`}
+        accessibilityRole="button"
+        accessibilityLabel={`${name}, ${details}, ${statusText}`}
         underlayColor={colors[color]}
         style={styles.button}
         onPress={() => navigation.navigate("Dashboard", { eventId: entry.id })}

@@ -11,19 +11,26 @@ import type { EventListRow } from "./eventListRows";
 import { LiveEventCard } from "./LiveEventCard";
 import { SwipeableEvent } from "./SwipeableEvent";
 import type { OpenEventSheet } from "./useEventsScreen";
+import type { SetOpenSwipeable } from "./useOpenSwipeable";
 
-type EventListProps = {
+type EventCallbacks = { openSheet: OpenEventSheet; setOpenSwipeable: SetOpenSwipeable };
+
+type EventListProps = EventCallbacks & {
   rows: EventListRow[];
   columnCount: number;
   hasJoinedSessions: boolean;
-  openSheet: OpenEventSheet;
 };
 
-type EventCardProps = { entry: EventEntry; isLive: boolean; openSheet: OpenEventSheet };
+type EventCardProps = EventCallbacks & { entry: EventEntry; isLive: boolean };
 
-const EventCard = memo(function EventCard({ entry, isLive, openSheet }: EventCardProps) {
+const EventCard = memo(function EventCard({
+  entry,
+  isLive,
+  openSheet,
+  setOpenSwipeable,
+}: EventCardProps): ReactElement {
   return (
-    <SwipeableEvent entry={entry} openSheet={openSheet}>
+    <SwipeableEvent entry={entry} openSheet={openSheet} setOpenSwipeable={setOpenSwipeable}>
       {isLive ? (
         <LiveEventCard entry={entry} openSheet={openSheet} />
       ) : (
@@ -39,7 +46,7 @@ export function EventList({
   rows,
   columnCount,
   hasJoinedSessions,
-  openSheet,
+  ...callbacks
 }: EventListProps): ReactElement {
   const { t } = useTranslation("events");
 
@@ -54,7 +61,7 @@ export function EventList({
       case "live":
         return (
           <View className="pb-2.5">
-            <EventCard entry={item.entry} isLive openSheet={openSheet} />
+            <EventCard entry={item.entry} isLive {...callbacks} />
           </View>
         );
       case "events":
@@ -62,7 +69,7 @@ export function EventList({
           <View className="flex-row gap-2.5 pb-2.5">
             {item.entries.map((entry) => (
               <View key={entry.id} className="flex-1">
-                <EventCard entry={entry} isLive={false} openSheet={openSheet} />
+                <EventCard entry={entry} isLive={false} {...callbacks} />
               </View>
             ))}
             {item.entries.length < columnCount && <View className="flex-1" />}
@@ -83,6 +90,7 @@ export function EventList({
         ) : null
       }
       windowSize={5}
+      onScrollBeginDrag={() => callbacks.setOpenSwipeable(null)}
       contentContainerClassName={`w-full self-center px-4 pb-2 ${columnCount > 1 ? "max-w-[1080px]" : "max-w-[720px]"}`}
     />
   );

@@ -27,7 +27,8 @@ export function EventsScreen(): ReactElement {
   const { t } = useTranslation(["events", "common"]);
   const navigation = useRootNavigation();
   const { isTablet } = useLayout();
-  const { rows, columnCount, sheet, openSheet, closeSheet, duplicateEvent } = useEventsScreen();
+  const { rows, columnCount, sheet, openSheet, setOpenSwipeable, closeSheet, duplicateEvent } =
+    useEventsScreen();
   const hasJoinedSessions = useJoinedSessionCount() > 0;
   const isEmpty = rows.length === 0 && !hasJoinedSessions;
   const openSetup = (): void => navigation.navigate("Setup", {});
@@ -36,6 +37,7 @@ export function EventsScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t("common:appName")}
+        isTitleLarge
         help={t("help", { returnObjects: true })}
         leading={
           <View className="pl-2">
@@ -64,6 +66,7 @@ export function EventsScreen(): ReactElement {
           rows={rows}
           columnCount={columnCount}
           hasJoinedSessions={hasJoinedSessions}
+          setOpenSwipeable={setOpenSwipeable}
           openSheet={openSheet}
         />
       )}

@@ -9,16 +9,27 @@ import type { EventEntry } from "../../stores/eventsStore";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import type { OpenEventSheet } from "./useEventsScreen";
+import type { SetOpenSwipeable } from "./useOpenSwipeable";
 
 const ACTIONS = [
   { type: "duplicate", icon: Copy, labelKey: "menu.duplicate", className: "bg-bar" },
   { type: "delete", icon: Trash, labelKey: "common:actions.delete", className: "bg-over-time" },
 ] as const;
 
-type SwipeableEventProps = { entry: EventEntry; openSheet: OpenEventSheet; children: ReactNode };
+type SwipeableEventProps = {
+  entry: EventEntry;
+  openSheet: OpenEventSheet;
+  setOpenSwipeable: SetOpenSwipeable;
+  children: ReactNode;
+};
 
 /** The swipe is a shortcut, hidden from screen readers: the event's menu has the same actions. */
-export function SwipeableEvent({ entry, openSheet, children }: SwipeableEventProps): ReactElement {
+export function SwipeableEvent({
+  entry,
+  openSheet,
+  setOpenSwipeable,
+  children,
+}: SwipeableEventProps): ReactElement {
   const { t } = useTranslation(["events", "common"]);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const actions = ACTIONS.filter(({ type }) => type === "delete" || !entry.isUnreadable);
@@ -29,10 +40,7 @@ export function SwipeableEvent({ entry, openSheet, children }: SwipeableEventPro
         <Pressable
           key={type}
           tabIndex={-1}
-          onPress={() => {
-            swipeableRef.current?.close();
-            openSheet(type, entry);
-          }}
+          onPress={() => openSheet(type, entry)}
           className={`min-w-20 items-center justify-center gap-1 rounded-card px-2 active:opacity-70 ${className}`}
         >
           <Icon glyph={icon} color="onBar" />
@@ -45,7 +53,12 @@ export function SwipeableEvent({ entry, openSheet, children }: SwipeableEventPro
   );
 
   return (
-    <Swipeable ref={swipeableRef} overshootRight={false} renderRightActions={renderActions}>
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableWillOpen={() => setOpenSwipeable(swipeableRef.current)}
+    >
       {children}
     </Swipeable>
   );

@@ -13,8 +13,8 @@ export function useEventText(summary: EventSummary | null): EventText {
   if (!summary) return { name: t("unreadable.name"), details: t("unreadable.hint") };
 
   const isThisYear = summary.date.slice(0, 4) === getToday().slice(0, 4);
-  const dateText = formatCalendarDate(summary.date, i18n, isThisYear ? "short" : "long");
+  const dateText = formatCalendarDate(summary.date, i18n, isThisYear ? "short" : "medium");
   const runnerText = t("common:runnerCount", { count: summary.runnerCount });
-  // Non-breaking spaces make a narrow row wrap between the date and the count.
+  // A no-break space makes a narrow row wrap between the date and the count.
   return { name: summary.name, details: `${dateText} · ${runnerText.replace(" ", "\u00a0")}` };
 }

@@ -7,8 +7,9 @@ import { useServices } from "../../stores/servicesContext";
 import { useLayout } from "../common/useLayout";
 import { useTickValue } from "../common/useTickValue";
 import { buildEventListRows, type EventListRow } from "./eventListRows";
+import { type SetOpenSwipeable, useOpenSwipeable } from "./useOpenSwipeable";
 
-export type EventSheetType = "menu" | "duplicate" | "delete";
+type EventSheetType = "menu" | "duplicate" | "delete";
 export type OpenEventSheet = (type: EventSheetType, entry: EventEntry) => void;
 
 type EventsScreenModel = {
@@ -16,6 +17,7 @@ type EventsScreenModel = {
   columnCount: number;
   sheet: { type: EventSheetType; entry: EventEntry } | null;
   openSheet: OpenEventSheet;
+  setOpenSwipeable: SetOpenSwipeable;
   closeSheet: () => void;
   duplicateEvent: (eventId: string) => Promise<void>;
 };
@@ -33,7 +35,14 @@ export function useEventsScreen(): EventsScreenModel {
     () => buildEventListRows([...entriesById.values()], { today, now: getTimeMs(), columnCount }),
     [entriesById, today, getTimeMs, columnCount],
   );
-  const openSheet = useCallback<OpenEventSheet>((type, entry) => setSheet({ type, entry }), []);
+  const setOpenSwipeable = useOpenSwipeable();
+  const openSheet = useCallback<OpenEventSheet>(
+    (type, entry) => {
+      setOpenSwipeable(null);
+      setSheet({ type, entry });
+    },
+    [setOpenSwipeable],
+  );
 
   async function duplicateEvent(eventId: string): Promise<void> {
     setSheet(null);
@@ -42,5 +51,13 @@ export function useEventsScreen(): EventsScreenModel {
     navigation.navigate("Dashboard", { eventId: copyId ?? eventId });
   }
 
-  return { rows, columnCount, sheet, openSheet, closeSheet: () => setSheet(null), duplicateEvent };
+  return {
+    rows,
+    columnCount,
+    sheet,
+    openSheet,
+    setOpenSwipeable,
+    closeSheet: () => setSheet(null),
+    duplicateEvent,
+  };
 }
