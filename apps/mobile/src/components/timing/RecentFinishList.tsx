@@ -1,6 +1,7 @@
 import {
   type BoardRun,
   formatDuration,
+  getEditorOutcome,
   getElapsedSec,
   isLate,
   isOverThreshold,
@@ -14,7 +15,6 @@ import { Button } from "../common/Button";
 import { useBoardView } from "./boardContext";
 import { RunListCard } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
-import { getRunEnding } from "./runEnding";
 
 type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
 
@@ -42,10 +42,10 @@ const RecentFinishRow = memo(function RecentFinishRow({
   const { t } = useTranslation("timing");
   const event = useBoardView((view) => view.event);
   const finishedAt = run.finishedAt ?? run.chosenAt;
-  const ending = getRunEnding(run);
+  const ending = getEditorOutcome(run);
   const isFinished = ending === "finished";
   const notes = [
-    ending !== null && !isFinished && t(`ending.${ending}`),
+    ending !== "running" && !isFinished && t(`ending.${ending}`),
     isFinished && isOverThreshold(run, course, finishedAt) && t("tile.status.overThreshold"),
     ending !== "void" && isLate(event, finishedAt) && t("tile.status.late"),
     run.correctedAt !== null && t("recentFinishes.corrected"),

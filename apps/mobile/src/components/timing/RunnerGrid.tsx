@@ -19,7 +19,6 @@ export const RunnerGrid = memo(function RunnerGrid({ grid }: { grid: GridLayout 
     return <SearchableRunnerGrid runners={runners} grid={grid} />;
   }
 
-  const runnerIds = runners.map((runner) => runner.id);
   return (
     // Scrolls only under large text or on a very small screen.
     <ScrollView
@@ -27,7 +26,7 @@ export const RunnerGrid = memo(function RunnerGrid({ grid }: { grid: GridLayout 
       style={{ flex: 1, margin: -grid.gap / 2 }}
       contentContainerClassName="grow"
     >
-      {splitIntoRows(runnerIds, grid.columnCount).map((row) => (
+      {splitIntoRows(runners, grid.columnCount).map((row) => (
         <TileRow key={row[0]} runnerIds={row} grid={grid} />
       ))}
     </ScrollView>

@@ -1,10 +1,13 @@
+import type { Runner } from "@waypick/domain";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { GridLayout } from "./boardLayout";
 import { RunnerTile } from "./RunnerTile";
 
-export function splitIntoRows(runnerIds: readonly string[], columnCount: number): string[][] {
+/** Returns the runner ids of each row. */
+export function splitIntoRows(runners: readonly Runner[], columnCount: number): string[][] {
+  const runnerIds = runners.map((runner) => runner.id);
   return Array.from({ length: Math.ceil(runnerIds.length / columnCount) }, (_, rowIndex) =>
     runnerIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

@@ -1,3 +1,50 @@
-export function TimingScreen(): null {
-  return null;
+import { getMissingRequirements } from "@waypick/domain";
+import type { HostEvent } from "@waypick/sync";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import type { ScreenProps } from "../../routes";
+import { HostEventLoader } from "../events/HostEventLoader";
+import { HostSyncChip } from "../hosting/HostSyncChip";
+import { useHasOfflineHelper } from "../hosting/useHelperStatuses";
+import { IncompleteSetup } from "./IncompleteSetup";
+import { TeacherMenu } from "./TeacherMenu";
+import { TeacherSheets } from "./TeacherSheets";
+import { TeacherStatusRow } from "./TeacherStatusRow";
+import { TimingBoard } from "./TimingBoard";
+import { useTeacherActions } from "./useTeacherActions";
+
+export function TimingScreen({ route }: ScreenProps<"Timing">): ReactElement {
+  return (
+    <HostEventLoader eventId={route.params.eventId}>
+      {(hostEvent) => <TeacherBoard hostEvent={hostEvent} />}
+    </HostEventLoader>
+  );
+}
+
+function TeacherBoard({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
+  const event = useStore(hostEvent.store, (data) => data.event);
+  const isIncomplete = useStore(
+    hostEvent.store,
+    (data) => data.event.startedAt === null && getMissingRequirements(data).length > 0,
+  );
+  const isCountStale = useHasOfflineHelper(event.id);
+  const { sheet, actions } = useTeacherActions(hostEvent);
+  if (isIncomplete) return <IncompleteSetup event={event} />;
+
+  return (
+    <TimingBoard
+      session={hostEvent}
+      syncChip={<HostSyncChip eventId={event.id} />}
+      isCountStale={isCountStale}
+      teacher={{
+        onEditRun: actions.openRunEditor,
+        onPressAbsentRunner: actions.openArrival,
+        headerActions: <TeacherMenu hostEvent={hostEvent} actions={actions} />,
+        statusRow: <TeacherStatusRow actions={actions} isCountStale={isCountStale} />,
+      }}
+    >
+      {sheet && <TeacherSheets hostEvent={hostEvent} sheet={sheet} onClose={actions.closeSheet} />}
+    </TimingBoard>
+  );
 }

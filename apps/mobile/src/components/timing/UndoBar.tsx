@@ -1,4 +1,10 @@
-import { formatDuration, getElapsedSec, type RunChange, UNDO_WINDOW_MS } from "@waypick/domain";
+import {
+  formatDuration,
+  getEditorOutcome,
+  getElapsedSec,
+  type RunChange,
+  UNDO_WINDOW_MS,
+} from "@waypick/domain";
 import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
 import Footprints from "lucide-react-native/icons/footprints";
@@ -13,10 +19,9 @@ import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 import { useBoard, useBoardClock, useBoardView } from "./boardContext";
 import { joinShortNames } from "./boardView";
-import { getRunEnding } from "./runEnding";
 
 const ACTION_ICONS = {
-  started: Footprints,
+  running: Footprints,
   finished: Flag,
   retired: Ban,
   mispunch: Ban,
@@ -37,7 +42,7 @@ export function UndoBar({ changes, committedAt }: UndoBarProps): ReactNode {
   }));
   if (!run) return null;
 
-  const action = getRunEnding(run) ?? "started";
+  const action = getEditorOutcome(run);
   const duration = formatDuration(getElapsedSec(run.chosenAt, run.finishedAt ?? run.chosenAt));
   return (
     <View className="flex-1 flex-row items-center gap-2.5 rounded-button bg-bar pr-1 pl-3">

@@ -1,0 +1,127 @@
+import { createLiveLesson, generateEventData } from "@waypick/fakes";
+
+import { advanceClock } from "../support/device";
+import { openDashboard } from "../support/eventsSteps";
+import { expect, test } from "../support/fixtures";
+import {
+  finishRun,
+  getTile,
+  openLiveBoard,
+  pressSessionAction,
+  showRunLists,
+} from "../support/timingSteps";
+
+function pressButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function captureRunLists(page, captureState, stateName) {
+  await showRunLists(page);
+  await captureState(page, stateName);
+  const closeButton = page.getByRole("button", { name: "Close" });
+  if (await closeButton.isVisible()) await closeButton.click();
+}
+
+test("a live lesson", async ({ openApp, captureState }) => {
+  const page = await openApp({ events: [createLiveLesson(Date.now())] });
+  await openLiveBoard(page);
+  await finishRun(page, "Sami Virtanen");
+  await captureState(page, "timing-live");
+  await captureRunLists(page, captureState, "timing-run-lists");
+
+  await getTile(page, "Zoé .*").click();
+  await captureState(page, "timing-choice");
+  await pressButton(page, "Run with…");
+  await captureState(page, "timing-choice-partners");
+  await pressButton(page, "Run with Sami Virtanen");
+  await captureState(page, "timing-choice-team");
+  await pressButton(page, "Cancel");
+
+  await getTile(page, "Hugo Lambert").click();
+  await captureState(page, "timing-arrival");
+  await pressButton(page, "Arrived");
+  await pressButton(page, "More actions");
+  await captureState(page, "timing-menu");
+  await page.getByRole("button", { name: "Restart decision clocks" }).click();
+  await pressButton(page, "Help");
+  await captureState(page, "timing-help");
+});
+
+test("the end of a lesson", async ({ openApp, captureState }) => {
+  const lesson = createLiveLesson(Date.now());
+  const page = await openApp({
+    events: [{ ...lesson, event: { ...lesson.event, sessionLimitSec: 1620 } }],
+  });
+  await openLiveBoard(page);
+  await getTile(page, "Zoé .*").click();
+  await captureState(page, "timing-limit-reached");
+  await pressButton(page, "Add time");
+  await captureState(page, "timing-extend-limit");
+  await pressButton(page, "Keep the limit");
+
+  await pressSessionAction(page, "End session");
+  await pressButton(page, "End session");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureState(page, "timing-end-session");
+  await page.getByRole("radio", { name: "Gave up" }).first().click();
+  await pressButton(page, "End session");
+  await captureState(page, "timing-closed");
+});
+
+test("before the start", async ({ openApp, captureState }) => {
+  const data = generateEventData({ seed: 2, now: Date.now(), status: "ready", runnerCount: 32 });
+  const page = await openApp({ events: [data] });
+  await openDashboard(page, data.event.name);
+  await page.getByRole("button", { name: /^Timing/ }).click();
+  await captureState(page, "timing-before-start");
+});
+
+test("the longest texts and runs over an hour", async ({ openApp, captureState }) => {
+  const data = generateEventData({
+    seed: 4,
+    now: Date.now(),
+    status: "running",
+    runnerCount: 32,
+    courseCount: 12,
+    activeRunCount: 12,
+    hasLongestTexts: true,
+    eventOverrides: { sessionLimitSec: null },
+  });
+  const page = await openApp({ events: [data] });
+  await openLiveBoard(page);
+  await advanceClock(page, 3_600_000);
+  await page
+    .getByRole("button", { name: /, ready$/ })
+    .first()
+    .click();
+  await captureState(page, "timing-longest-choice");
+  await page
+    .getByRole("button", { name: /^Course / })
+    .last()
+    .click();
+  await captureState(page, "timing-longest");
+  await captureRunLists(page, captureState, "timing-longest-run-lists");
+});
+
+test("200 runners", async ({ openApp, captureState }) => {
+  const data = generateEventData({
+    seed: 5,
+    now: Date.now(),
+    status: "running",
+    runnerCount: 200,
+    courseCount: 12,
+    activeRunCount: 90,
+    groups: ["6A", "6B", "6C", "5A", "5B", "5C"],
+  });
+  const page = await openApp({ events: [data] });
+  await openLiveBoard(page);
+  await captureState(page, "timing-200-runners");
+  await page
+    .getByRole("button", { name: /, ready$/ })
+    .first()
+    .click();
+  await captureState(page, "timing-12-courses");
+  await pressButton(page, "Cancel");
+  await page.getByRole("textbox", { name: "Search runners" }).fill("xyz");
+  await captureState(page, "timing-no-match");
+});
