@@ -66,3 +66,13 @@ export function resolveConflict(
   const conflicts = run === record.run ? record.conflicts : getConflictsAfterOverride(record);
   return { run, conflicts: conflicts.filter((other) => other !== answeredConflict) };
 }
+
+/** Returns `previousRecord` as a version that is newer than `answeredRun`. */
+export function undoConflictAnswer<TRecord extends ConflictRecord>(
+  previousRecord: TRecord,
+  answeredRun: Run,
+  context: Context,
+): TRecord {
+  if (answeredRun === previousRecord.run) return previousRecord;
+  return { ...previousRecord, run: overrideRun(answeredRun, previousRecord.run, context) };
+}
