@@ -5,12 +5,12 @@ import { ScrollView, View } from "react-native";
 
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
-import { SegmentedControl } from "./SegmentedControl";
+import { GroupFilterControl } from "./GroupFilterControl";
 import { TextField } from "./TextField";
 import type { RunnerFilter } from "./useRunnerFilter";
 
 export function RunnerFilterBar({ filter }: { filter: RunnerFilter }): ReactElement {
-  const { t } = useTranslation(["timing", "common"]);
+  const { t } = useTranslation("timing");
   return (
     <View className="flex-row items-center gap-2">
       <TextField
@@ -27,15 +27,7 @@ export function RunnerFilterBar({ filter }: { filter: RunnerFilter }): ReactElem
       />
       {filter.groups.length > 1 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" className="max-w-[64%] grow-0">
-          <SegmentedControl
-            label={t("filter.groups")}
-            options={[
-              { value: null, label: t("common:allGroups") },
-              ...filter.groups.map((value) => ({ value, label: value || t("common:noGroup") })),
-            ]}
-            value={filter.group}
-            onChange={filter.setGroup}
-          />
+          <GroupFilterControl label={t("filter.groups")} filter={filter} />
         </ScrollView>
       )}
     </View>

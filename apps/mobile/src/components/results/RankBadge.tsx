@@ -1,0 +1,26 @@
+import type { RunnerResult } from "@waypick/domain";
+import { MISSING_FIGURE } from "@waypick/reports";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "../common/Text";
+import { useLayout } from "../common/useLayout";
+
+const MAX_HIGHLIGHTED_RANK = 3;
+const DIAMETER = 32;
+
+export function RankBadge({ result }: { result: RunnerResult }): ReactElement {
+  const { rank, totalPoints } = result;
+  const diameter = DIAMETER * useLayout().fontScale;
+  const isHighlighted = rank !== null && rank <= MAX_HIGHLIGHTED_RANK && totalPoints > 0;
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${isHighlighted ? "bg-accent-bright" : "bg-transparent"}`}
+      style={{ width: diameter, height: diameter }}
+    >
+      <Text weight="semibold" color={isHighlighted ? "onAccent" : "foreground"}>
+        {rank ?? MISSING_FIGURE}
+      </Text>
+    </View>
+  );
+}

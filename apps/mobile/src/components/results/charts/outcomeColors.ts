@@ -1,0 +1,5 @@
+export const OUTCOME_COLORS = {
+  withinThreshold: "chartInTime",
+  overThreshold: "chartOverTime",
+  abandoned: "chartAbandoned",
+} as const;

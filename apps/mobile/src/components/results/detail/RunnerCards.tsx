@@ -1,0 +1,37 @@
+import type { HostEvent } from "@waypick/sync";
+import { type ReactElement, useState } from "react";
+
+import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
+import { ChoicesCard } from "./ChoicesCard";
+import { GradeCard } from "./GradeCard";
+import { PointsByCourseCard } from "./PointsByCourseCard";
+import type { RunnerCardProps } from "./runnerDetailProps";
+import { ScoredRunsCard } from "./ScoredRunsCard";
+import { UnscoredRunsCard } from "./UnscoredRunsCard";
+
+/** A runner's detail, for its own screen or the tablet's second pane. The parent spaces the cards. */
+export function RunnerCards({
+  hostEvent,
+  results,
+  result,
+}: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
+  const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
+  const openEditor = (runId: string): void => setEditorTarget({ runId });
+  const { scoredRuns, unscoredRuns } = result;
+  return (
+    <>
+      <GradeCard results={results} result={result} />
+      <ChoicesCard results={results} result={result} />
+      {scoredRuns.length > 0 && <ScoredRunsCard result={result} onFix={openEditor} />}
+      {unscoredRuns.length > 0 && (
+        <UnscoredRunsCard unscoredRuns={unscoredRuns} onFix={openEditor} />
+      )}
+      {scoredRuns.length > 0 && <PointsByCourseCard result={result} />}
+      <RunEditorSheet
+        hostEvent={hostEvent}
+        target={editorTarget}
+        onClose={() => setEditorTarget(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { HostEvent } from "@waypick/sync";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Chip } from "../../common/Chip";
+import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
+import { RankBadge } from "../RankBadge";
+import { RunnerActions } from "./RunnerActions";
+import { RunnerCards } from "./RunnerCards";
+import type { RunnerCardProps } from "./runnerDetailProps";
+
+export function RunnerPane({
+  hostEvent,
+  results,
+  result,
+}: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
+  const { isLargeText } = useLayout();
+  const { displayName, group } = result.runner;
+  return (
+    <View className={`gap-2.5 pr-4 pb-3 ${isLargeText ? "w-1/2" : "w-104"}`}>
+      <View className="min-h-11 flex-row items-center gap-2.5">
+        <RankBadge result={result} />
+        <Text role="heading" size="figure" weight="semibold" numberOfLines={2} className="flex-1">
+          {displayName}
+        </Text>
+        {group !== null && (
+          <View className="max-w-28">
+            <Chip label={group} />
+          </View>
+        )}
+      </View>
+      <ScrollView contentContainerClassName="gap-2.5">
+        <RunnerCards hostEvent={hostEvent} results={results} result={result} />
+      </ScrollView>
+      <RunnerActions hostEvent={hostEvent} runnerId={result.runnerId} />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Results, RunnerResult } from "@waypick/domain";
+
+export type RunnerCardProps = { results: Results; result: RunnerResult };

@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, Pressable, View } from "react-native";
+
+import { Chip } from "../../common/Chip";
+import { Text } from "../../common/Text";
+import { CardListItem } from "../CardListItem";
+import { RankBadge } from "../RankBadge";
+import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
+import { useRankingRowText } from "./useRankingRowText";
+
+const RankingListRow = memo(function RankingListRow({
+  result,
+  isSelected,
+  onSelect,
+}: RankingRowProps): ReactElement {
+  const { t } = useTranslation("results");
+  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
+  const hasFigures = attendanceLabel === null || result.scoredRuns.length > 0;
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onSelect(result.runnerId)}
+      className={`min-h-14.5 flex-row items-center gap-2.5 py-2 pr-3.5 pl-2.5 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
+    >
+      <RankBadge result={result} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={2}>
+          {result.runner.displayName}
+        </Text>
+        {hasFigures && (
+          <Text size="small" color="secondary">
+            {t("ranking.summary", figures)}
+          </Text>
+        )}
+      </View>
+      {attendanceLabel === null ? (
+        <Text size="title" weight="bold">
+          {figures.grade}
+        </Text>
+      ) : (
+        <Chip label={attendanceLabel} />
+      )}
+    </Pressable>
+  );
+});
+
+/** The ranking for a phone or for large text. `header` scrolls with the rows. */
+export function RankingList({
+  rows,
+  header,
+  selectedRunnerId,
+  onSelect,
+}: RankingProps): ReactElement {
+  return (
+    <FlatList
+      {...RANKING_LIST_PROPS}
+      data={rows}
+      ListHeaderComponent={header}
+      contentContainerClassName="px-4 pb-3"
+      renderItem={({ item, index }) => (
+        <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          {index > 0 && <View className="mx-2.5 h-px bg-border" />}
+          <RankingListRow
+            result={item}
+            isSelected={item.runnerId === selectedRunnerId}
+            onSelect={onSelect}
+          />
+        </CardListItem>
+      )}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, Pressable, View } from "react-native";
+
+import { Card } from "../../common/Card";
+import { Chip } from "../../common/Chip";
+import { SectionLabel } from "../../common/SectionLabel";
+import { Text } from "../../common/Text";
+import { RankBadge } from "../RankBadge";
+import { ChoiceChips } from "./ChoiceChips";
+import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
+import { useRankingRowText } from "./useRankingRowText";
+
+const COLUMNS = [
+  { name: "rank", className: "w-12 items-start" },
+  { name: "runner", className: "flex-[2]" },
+  { name: "choices", className: "flex-[3]" },
+  { name: "points", className: "w-14 items-end" },
+  { name: "time", className: "w-16 items-end" },
+  { name: "index", className: "w-14 items-end" },
+  { name: "grade", className: "w-16 items-end" },
+] as const;
+
+type ColumnName = (typeof COLUMNS)[number]["name"];
+
+function Cells({ renderCell }: { renderCell: (name: ColumnName) => ReactNode }): ReactNode {
+  return COLUMNS.map(({ name, className }) => (
+    <View key={name} className={className}>
+      {renderCell(name)}
+    </View>
+  ));
+}
+
+const RankingTableRow = memo(function RankingTableRow({
+  result,
+  isSelected,
+  onSelect,
+}: RankingRowProps): ReactElement {
+  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
+  const hasFigures = attendanceLabel === null || result.scoredRuns.length > 0;
+  const cells: Record<ColumnName, ReactNode> = {
+    rank: <RankBadge result={result} />,
+    runner: (
+      <Text weight="semibold" numberOfLines={2}>
+        {result.runner.displayName}
+      </Text>
+    ),
+    choices: (
+      <View className="flex-row items-center gap-2">
+        {attendanceLabel !== null && <Chip label={attendanceLabel} />}
+        <View className="flex-1">
+          <ChoiceChips scoredRuns={result.scoredRuns} />
+        </View>
+      </View>
+    ),
+    points: hasFigures && <Text weight="bold">{figures.points}</Text>,
+    time: hasFigures && <Text>{figures.time}</Text>,
+    index: hasFigures && <Text>{figures.index}</Text>,
+    grade: (
+      <Text size="heading" weight="bold">
+        {figures.grade}
+      </Text>
+    ),
+  };
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onSelect(result.runnerId)}
+      className={`mx-2 min-h-12.5 flex-row items-center gap-2 border-border border-b px-2 py-1 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
+    >
+      <Cells renderCell={(name) => cells[name]} />
+    </Pressable>
+  );
+});
+
+/** The ranking for a tablet. `header` and the column headings stay in view. */
+export function RankingTable({
+  rows,
+  header,
+  selectedRunnerId,
+  onSelect,
+}: RankingProps): ReactElement {
+  const { t } = useTranslation("results");
+  return (
+    <View className="flex-1 px-4 pb-3">
+      {header}
+      <Card className="flex-1">
+        <View aria-hidden className="mx-2 flex-row gap-2 border-border border-b px-2 pt-3.5 pb-2">
+          <Cells
+            renderCell={(name) => <SectionLabel>{t(`ranking.columns.${name}`)}</SectionLabel>}
+          />
+        </View>
+        <FlatList
+          {...RANKING_LIST_PROPS}
+          data={rows}
+          renderItem={({ item }) => (
+            <RankingTableRow
+              result={item}
+              isSelected={item.runnerId === selectedRunnerId}
+              onSelect={onSelect}
+            />
+          )}
+        />
+      </Card>
+    </View>
+  );
+}
