@@ -1,4 +1,10 @@
-import { type Course, formatDuration, type RunnerResult, type ScoredRun } from "@waypick/domain";
+import {
+  type Course,
+  formatDuration,
+  getShortNames,
+  type RunnerResult,
+  type ScoredRun,
+} from "@waypick/domain";
 
 import { describeLevel, describeSuggestion, formatDecisionTime, formatGrade } from "../text";
 import { renderChoicePath } from "./chartSvg";
@@ -22,14 +28,15 @@ import {
 const CHART_SIZE = { width: 304, fontSize: 9 };
 const MAX_FULL_CHART_COURSE_COUNT = 6;
 /** Keeps a card shorter than a page. Further runs continue in cards of their own. */
-const MAX_RUN_COUNT_PER_CARD = 20;
+const MAX_RUN_COUNT_PER_CARD = 14;
 
 function getRunColumns(context: PdfContext): TableColumn<ScoredRun>[] {
-  const { labels } = context;
+  const { labels, results } = context;
+  const shortNames = getShortNames(results.runnerResults.map(({ runner }) => runner));
   const describeTeam = ({ partners }: ScoredRun): string =>
     partners.length === 0
       ? ""
-      : `${labels.with} ${partners.map((partner) => partner.displayName).join(" / ")}`;
+      : `${labels.with} ${partners.map(({ id }) => shortNames.get(id)).join(", ")}`;
   return [
     {
       header: labels.course,

@@ -21,7 +21,7 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
   const columns: TableColumn<ScoredRun>[] = [
     {
       header: labels.course,
-      widthPercent: 21,
+      widthPercent: 20,
       renderCell: ({ course }) => `<b>${escapeHtml(course.label)}</b>`,
     },
     {
@@ -31,7 +31,7 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
     },
     {
       header: `${labels.time} / ${labels.threshold}`,
-      widthPercent: 17,
+      widthPercent: 16,
       renderCell: ({ runSec, course }) =>
         `<b>${formatDuration(runSec)}</b> <span class="muted">/ ${formatDuration(course.thresholdSec)}</span>`,
     },
@@ -43,7 +43,7 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
     },
     {
       header: labels.points,
-      widthPercent: 19,
+      widthPercent: 18,
       className: "number strong",
       renderCell: (scoredRun) => formatPenaltyFormula(scoredRun) ?? String(scoredRun.points),
     },

@@ -75,7 +75,7 @@ td { padding: 3px 5px; border-bottom: 1px solid ${LIGHT_RULE}; }
 .explanation { padding: 8px 12px; border-radius: 10px; background: #f5f5f4; }
 .explanations { align-items: stretch; gap: 10px; margin-top: 10px; }
 .explanation b { display: block; font-size: 13px; line-height: 20px; }
-.dense td { padding: 2px 5px; font-size: 10px; }
+.dense td { padding: 2px 5px; font-size: 9.5px; line-height: 13px; }
 .noted td { padding: 6px 5px 0; border: 0; }
 td.note { padding: 1px 5px 6px; }
 

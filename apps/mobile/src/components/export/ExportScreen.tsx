@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import type { ScreenProps } from "../../routes";
+import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
 import { ScreenFooter } from "../common/ScreenFooter";
@@ -14,16 +15,16 @@ import { HostEventLoader } from "../events/HostEventLoader";
 import { ExportErrorBanner } from "./ExportErrorBanner";
 import { ExportPreview } from "./ExportPreview";
 import { FormatPicker } from "./FormatPicker";
-import { ResultsNotice } from "./ResultsNotice";
 import { SeparatorPicker } from "./SeparatorPicker";
 import { useExportScreen } from "./useExportScreen";
 
 function ExportContent({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
-  const { t } = useTranslation("export");
+  const { t } = useTranslation(["export", "reports"]);
   const { isTwoPane } = useLayout();
   const { input, textContext, format, status, setFormat, setCsvSeparator, shareExport } =
     useExportScreen(hostEvent);
   const { fileType } = format;
+  const { activeRunCount } = input.results;
   const isWorking = status === "working";
   const preview = <ExportPreview format={format} input={input} textContext={textContext} />;
 
@@ -37,7 +38,13 @@ function ExportContent({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
       <View className={`flex-1 flex-row ${isTwoPane ? "px-2" : "px-0"}`}>
         <View className={isTwoPane ? "w-[460px]" : "flex-1"}>
           <ScrollView contentContainerClassName="w-full max-w-[720px] gap-5 self-center px-4 py-2">
-            <ResultsNotice results={input.results} />
+            {activeRunCount > 0 && (
+              <Banner
+                tone="warning"
+                title={t("reports:provisional", { runnerCount: activeRunCount })}
+                message={t("provisionalMessage")}
+              />
+            )}
             <FormatPicker value={format} onChange={setFormat} />
             {fileType === "CSV" && (
               <SeparatorPicker value={textContext.decimalSeparator} onChange={setCsvSeparator} />

@@ -1,9 +1,8 @@
-import { calculateResults } from "@waypick/domain";
 import type { DecimalSeparator, ReportInput, TextContext } from "@waypick/reports";
 import type { HostEvent } from "@waypick/sync";
-import { useMemo, useState } from "react";
-import { useStore } from "zustand";
+import { useState } from "react";
 
+import { useResults } from "../results/useResults";
 import { EXPORT_FORMATS, type ExportFormat } from "./exportFormats";
 import { type ShareStatus, useShareFile } from "./useShareFile";
 import { useTextContext } from "./useTextContext";
@@ -19,8 +18,7 @@ type ExportScreenModel = {
 };
 
 export function useExportScreen(hostEvent: HostEvent): ExportScreenModel {
-  const data = useStore(hostEvent.store);
-  const input = useMemo(() => ({ event: data.event, results: calculateResults(data) }), [data]);
+  const input = useResults(hostEvent);
   const deviceContext = useTextContext();
   const [format, setFormat] = useState<ExportFormat>(EXPORT_FORMATS[0]);
   const [csvSeparator, setCsvSeparator] = useState(deviceContext.decimalSeparator);
