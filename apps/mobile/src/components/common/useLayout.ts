@@ -2,6 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 import { usePlatform } from "../../platform";
 
+const MIN_REGULAR_PHONE_WIDTH = 380;
 const MIN_TABLET_WIDTH = 700;
 const MIN_TWO_PANE_WIDTH = 1000;
 const MIN_LARGE_TEXT_SCALE = 1.3;
@@ -10,6 +11,7 @@ type Layout = {
   width: number;
   height: number;
   fontScale: number;
+  isSmallPhone: boolean;
   isTablet: boolean;
   /** A tablet in landscape. */
   isTwoPane: boolean;
@@ -24,6 +26,7 @@ export function useLayout(): Layout {
     width,
     height,
     fontScale,
+    isSmallPhone: width < MIN_REGULAR_PHONE_WIDTH,
     isTablet: width >= MIN_TABLET_WIDTH,
     isTwoPane: width >= MIN_TWO_PANE_WIDTH,
     isLargeText: fontScale > MIN_LARGE_TEXT_SCALE,

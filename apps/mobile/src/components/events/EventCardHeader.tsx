@@ -29,10 +29,11 @@ export function EventCardHeader({
   const { t } = useTranslation(["events", "common"]);
   const navigation = useRootNavigation();
   const colors = useThemeColors();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isSmallPhone } = useLayout();
   const { name, details } = useEventText(entry.summary);
   const summary = entry.isUnreadable ? null : entry.summary;
   const statusText = summary ? t(`common:eventStatus.${summary.status}`) : t("unreadable.status");
+  const hasIcon = !isLive && !isLargeText && !isSmallPhone;
   const color = isLive ? "onAccent" : "foreground";
 
   return (
@@ -46,8 +47,8 @@ export function EventCardHeader({
         style={styles.button}
         onPress={() => navigation.navigate("Dashboard", { eventId: entry.id })}
       >
-        <View className={`min-h-18 flex-row items-center gap-3 py-3 ${isLive ? "pl-4" : "pl-3"}`}>
-          {!isLive && !isLargeText && (
+        <View className={`min-h-18 flex-row items-center gap-3 py-3 ${hasIcon ? "pl-3" : "pl-4"}`}>
+          {hasIcon && (
             <View className="h-11 w-11 items-center justify-center rounded-tile bg-background">
               <Icon glyph={summary ? ACTIVITY_ICONS[summary.activity] : FileExclamationPoint} />
             </View>

@@ -5,6 +5,7 @@ import { FlatList, View } from "react-native";
 import type { EventEntry } from "../../stores/eventsStore";
 import { Card } from "../common/Card";
 import { SectionLabel } from "../common/SectionLabel";
+import { useLayout } from "../common/useLayout";
 import { JoinedSessionList } from "../join/JoinedSessionList";
 import { EventCardHeader } from "./EventCardHeader";
 import type { EventListRow } from "./eventListRows";
@@ -34,7 +35,7 @@ const EventCard = memo(function EventCard({
       {isLive ? (
         <LiveEventCard entry={entry} openSheet={openSheet} />
       ) : (
-        <Card>
+        <Card className="grow justify-center">
           <EventCardHeader entry={entry} openSheet={openSheet} />
         </Card>
       )}
@@ -49,6 +50,7 @@ export function EventList({
   ...callbacks
 }: EventListProps): ReactElement {
   const { t } = useTranslation("events");
+  const { isTablet } = useLayout();
 
   function renderRow({ item, index }: { item: EventListRow; index: number }): ReactElement {
     switch (item.type) {
@@ -91,7 +93,7 @@ export function EventList({
       }
       windowSize={5}
       onScrollBeginDrag={() => callbacks.setOpenSwipeable(null)}
-      contentContainerClassName={`w-full self-center px-4 pb-2 ${columnCount > 1 ? "max-w-[1080px]" : "max-w-[720px]"}`}
+      contentContainerClassName={`pb-2 ${isTablet ? "px-6" : "px-4"}`}
     />
   );
 }

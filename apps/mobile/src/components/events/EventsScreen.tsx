@@ -26,7 +26,7 @@ import { useEventsScreen } from "./useEventsScreen";
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation(["events", "common"]);
   const navigation = useRootNavigation();
-  const { isTablet } = useLayout();
+  const { isTablet, isSmallPhone } = useLayout();
   const { rows, columnCount, sheet, openSheet, setOpenSwipeable, closeSheet, duplicateEvent } =
     useEventsScreen();
   const hasJoinedSessions = useJoinedSessionCount() > 0;
@@ -75,13 +75,13 @@ export function EventsScreen(): ReactElement {
         <ButtonRow>
           <Button
             variant="secondary"
-            icon={Wifi}
+            icon={isSmallPhone ? undefined : Wifi}
             label={t("joinSession")}
             onPress={() => navigation.navigate("Join", {})}
           />
           <Button
             variant={isEmpty ? "secondary" : "primary"}
-            icon={Plus}
+            icon={isSmallPhone ? undefined : Plus}
             label={t("newEvent")}
             onPress={openSetup}
           />

@@ -2,7 +2,7 @@ import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import type { EventEntry } from "../../stores/eventsStore";
@@ -56,6 +56,8 @@ export function SwipeableEvent({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      containerStyle={styles.fill}
+      childrenContainerStyle={styles.fill}
       renderRightActions={renderActions}
       onSwipeableWillOpen={() => setOpenSwipeable(swipeableRef.current)}
     >
@@ -63,3 +65,6 @@ export function SwipeableEvent({
     </Swipeable>
   );
 }
+
+// Cards that share a row take the height of the tallest.
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

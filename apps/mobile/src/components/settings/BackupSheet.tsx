@@ -1,5 +1,6 @@
 import { type EventSummary, MAX_BACKUP_MEGABYTES } from "@waypick/storage";
 import Share from "lucide-react-native/icons/share";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
@@ -7,6 +8,7 @@ import { FlatList } from "react-native";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { CheckboxRow } from "../common/CheckboxRow";
+import { IconButton } from "../common/IconButton";
 import { Sheet } from "../common/Sheet";
 import { useEventText } from "../events/useEventText";
 import { useBackup } from "./useBackup";
@@ -56,9 +58,7 @@ export function BackupSheet({ onClose }: { onClose: () => void }): ReactElement 
       subtitle={t("backup.subtitle")}
       onClose={onClose}
       isScrollable={false}
-      headerActions={
-        <Button variant="plain" isCompact label={t("common:actions.close")} onPress={onClose} />
-      }
+      headerActions={<IconButton icon={X} label={t("common:actions.close")} onPress={onClose} />}
       footer={footer}
     >
       <FlatList

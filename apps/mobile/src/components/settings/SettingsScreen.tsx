@@ -20,15 +20,13 @@ import { SettingsSection } from "./SettingsSection";
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const { deviceInfo } = usePlatform();
-  const { isTwoPane } = useLayout();
+  const { isTablet, isTwoPane } = useLayout();
   const columnClassName = isTwoPane ? "flex-1 gap-5" : "gap-5";
 
   return (
     <Screen>
       <ScreenHeader title={t("title")} help={t("help", { returnObjects: true })} />
-      <FormScrollView
-        contentClassName={`w-full gap-6 self-center px-4 pt-2 pb-6 ${isTwoPane ? "max-w-[1080px]" : "max-w-[720px]"}`}
-      >
+      <FormScrollView contentClassName={`gap-6 pt-2 pb-6 ${isTablet ? "px-6" : "px-4"}`}>
         <View className={isTwoPane ? "flex-row gap-8" : "gap-5"}>
           <View className={columnClassName}>
             <DeviceNameField />
