@@ -2,13 +2,16 @@ import { createLiveLesson, generateEventData } from "@waypick/fakes";
 
 import { advanceClock } from "../support/device";
 import { openDashboard } from "../support/eventsSteps";
-import { expect, test } from "../support/fixtures";
+import { expect } from "../support/fixtures";
+import { getVisibleText, joinSession, startHosting, test } from "../support/syncSteps";
 import {
   finishRun,
+  getCourseOption,
   getTile,
   openLiveBoard,
   pressSessionAction,
   showRunLists,
+  startRun,
 } from "../support/timingSteps";
 
 function pressButton(page, name) {
@@ -124,4 +127,50 @@ test("200 runners", async ({ openApp, captureState }) => {
   await pressButton(page, "Cancel");
   await page.getByRole("textbox", { name: "Search runners" }).fill("xyz");
   await captureState(page, "timing-no-match");
+});
+
+test("a second start for a runner whom a helper has started is refused", async ({
+  openApp,
+  openDevice,
+  captureState,
+  hostPort,
+  link,
+}) => {
+  const lesson = createLiveLesson(Date.now());
+  const host = await openApp({ events: [lesson], storageEntries: hostPort.storageEntries });
+  await openDashboard(host, lesson.event.name);
+  const details = await startHosting(host);
+  await pressButton(host, "Timing");
+  const helper = await openDevice({ deviceName: "Tablet 2" });
+  await joinSession(helper, { ...details, address: link.address });
+
+  await getTile(host, "Ana Silva").click();
+  await startRun(helper, "Ana Silva", "A");
+  await expect(host.getByLabel("Ana Silva, running course A")).toBeAttached();
+  await getCourseOption(host, "B").click();
+
+  await expect(getVisibleText(host, "Not started: Ana is already running.")).toBeVisible();
+  await captureState(host, "timing-refused-start");
+
+  link.setState("down");
+  await expect(getVisibleText(host, /the count may be out of date/)).toBeVisible();
+  await captureRunLists(host, captureState, "timing-helper-offline");
+  await pressSessionAction(host, "End session");
+  await expect(getVisibleText(host, "Some times may be missing")).toBeVisible();
+  await captureState(host, "timing-end-session-helper-offline");
+});
+
+test.describe("in French", () => {
+  test.use({ locale: "fr-FR" });
+
+  test("a live lesson with a run to check", async ({ openApp, captureState }) => {
+    const lesson = createLiveLesson(Date.now());
+    const runs = lesson.runs.map((run, index) => ({ ...run, isAfterCutoff: index === 0 }));
+    const page = await openApp({ events: [{ ...lesson, runs }] });
+    await page.getByRole("button", { name: /^Chrono/ }).click();
+    await getTile(page, "Inès Benali").click();
+    await captureState(page, "timing-french");
+    await getTile(page, "Ana Silva").click();
+    await captureState(page, "timing-french-choice");
+  });
 });

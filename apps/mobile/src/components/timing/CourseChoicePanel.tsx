@@ -23,8 +23,8 @@ export function CourseChoicePanel({ runnerId }: { runnerId: string }): ReactElem
       <CourseChoiceHeader runnerId={runnerId} choice={choice} />
       <ScrollView
         alwaysBounceVertical={false}
-        className="flex-1"
-        contentContainerClassName="p-[3px]"
+        className="-m-[3px] flex-1"
+        contentContainerClassName="grow p-[3px]"
       >
         <CourseChoiceBody choice={choice} />
       </ScrollView>

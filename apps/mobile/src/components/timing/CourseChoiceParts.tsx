@@ -17,6 +17,7 @@ import { PartnerPicker, SelectedPartners } from "./Partners";
 import type { CourseChoice } from "./useCourseChoice";
 
 const MAX_SPACIOUS_COURSE_COUNT = 6;
+const MAX_COURSE_ROW_HEIGHT = 132;
 
 type ChoiceProps = { choice: CourseChoice };
 
@@ -59,9 +60,16 @@ export function CourseChoiceBody({ choice }: ChoiceProps): ReactElement {
   const { isLargeText } = useLayout();
   if (choice.isPickingPartner) return <PartnerPicker choice={choice} />;
   return (
-    <View className="gap-2">
+    <View className="grow gap-2">
       <SelectedPartners choice={choice} />
-      <View className="-m-[3px] flex-row flex-wrap">
+      <View
+        className="-m-[3px] grow flex-row flex-wrap content-stretch"
+        style={
+          isLargeText
+            ? undefined
+            : { maxHeight: Math.ceil(choice.courses.length / 2) * MAX_COURSE_ROW_HEIGHT }
+        }
+      >
         {choice.courses.map((course) => (
           <View key={course.id} className={`p-[3px] ${isLargeText ? "w-full" : "w-1/2"}`}>
             <CourseOption

@@ -32,7 +32,7 @@ export function CourseOption(props: CourseOptionProps): ReactElement {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`grow justify-center rounded-card border border-border-strong bg-surface active:bg-selected ${isDense ? "min-h-12 px-2 py-1" : "min-h-20 p-2.5"}`}
+      className={`grow justify-evenly rounded-card border border-border-strong bg-surface active:bg-selected ${isDense ? "min-h-12 px-2 py-1" : "min-h-20 p-2.5"}`}
     >
       {isSpacious ? <SpaciousContent {...props} /> : <CompactContent {...props} />}
     </Pressable>

@@ -40,16 +40,16 @@ export function PartnerPicker({ choice }: { choice: CourseChoice }): ReactElemen
   const { t } = useTranslation("timing");
   const shortNamesById = useBoardView((view) => view.shortNamesById);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-[3px] flex-row flex-wrap">
       {choice.candidates.map((runner) => (
-        <Button
-          key={runner.id}
-          variant="secondary"
-          label={shortNamesById.get(runner.id) ?? runner.displayName}
-          accessibilityLabel={t("choice.addPartnerLabel", { name: runner.displayName })}
-          onPress={() => choice.addPartner(runner.id)}
-          className="min-w-[30%] max-w-full"
-        />
+        <View key={runner.id} className="min-w-[33.3%] max-w-full p-[3px]">
+          <Button
+            variant="secondary"
+            label={shortNamesById.get(runner.id) ?? runner.displayName}
+            accessibilityLabel={t("choice.addPartnerLabel", { name: runner.displayName })}
+            onPress={() => choice.addPartner(runner.id)}
+          />
+        </View>
       ))}
     </View>
   );

@@ -7,6 +7,7 @@ import { Text } from "../common/Text";
 import { useBoard, useBoardClock, useBoardUi, useBoardView } from "./boardContext";
 import { getActivePartnerNames } from "./boardView";
 import { DecisionClock } from "./TileClocks";
+import { TileName } from "./TileName";
 import { TileRunDetails } from "./TileRunDetails";
 import { getTileStatus, TILE_STYLES, type TileStatus } from "./tileStatus";
 
@@ -26,7 +27,7 @@ export const RunnerTile = memo(function RunnerTile({
       return {
         event: view.event,
         runner: entry?.runner,
-        shortName: view.shortNamesById.get(runnerId),
+        shortName: view.shortNamesById.get(runnerId) ?? "",
         run: entry?.activeRun?.run,
         course: entry?.activeRun?.course,
         decisionStartAt: entry?.decisionStartAt ?? null,
@@ -51,15 +52,12 @@ export const RunnerTile = memo(function RunnerTile({
       className={`flex-1 justify-between overflow-hidden border active:opacity-70 ${isSpacious ? "rounded-card px-2.5 py-2.5" : "rounded-tile px-1.5 pt-1 pb-1.5"} ${style.className}`}
     >
       <View className="flex-row items-center">
-        <Text
-          size={isSpacious ? "title" : "body"}
-          weight={runner.attendance === "present" ? "semibold" : "regular"}
+        <TileName
+          name={shortName}
           color={style.color}
-          numberOfLines={1}
-          className="flex-1"
-        >
-          {shortName}
-        </Text>
+          isMuted={runner.attendance !== "present"}
+          isSpacious={isSpacious}
+        />
         {hasWarningIcon && <Icon glyph={style.icon} size={14} color={style.color} />}
       </View>
       {run && course && <TileRunDetails {...{ run, course, partnerNames, status, isSpacious }} />}

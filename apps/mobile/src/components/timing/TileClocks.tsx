@@ -7,19 +7,21 @@ import { useBoardClock } from "./boardContext";
 
 const PROGRESS_STEP_PERCENT = 2;
 
-/** By the length of the text, so that `10:14` and `1:02:05` still fit beside the course badge. */
-function getClockSize(text: string, isSpacious: boolean): TextSize {
-  if (text.length > "00:00".length) return isSpacious ? "body" : "caption";
-  if (text.length > "0:00".length) return isSpacious ? "title" : "body";
+type RunClockProps = { run: Run; color: TextColor; isSpacious: boolean; hasBadge: boolean };
+
+/** Shrinks with the length of the text, so that `10:14` and `1:02:05` still fit beside a badge. */
+function getClockSize(text: string, { isSpacious, hasBadge }: RunClockProps): TextSize {
+  const hasHours = text.length > "00:00".length;
+  const isCrowded = hasBadge ? text.length > "0:00".length : hasHours;
+  if (hasBadge && hasHours) return isSpacious ? "body" : "caption";
+  if (isCrowded) return isSpacious ? "title" : "body";
   return isSpacious ? "figure" : "heading";
 }
 
-type RunClockProps = { run: Run; color: TextColor; isSpacious: boolean };
-
-export function RunClock({ run, color, isSpacious }: RunClockProps): ReactElement {
-  const text = formatDuration(useBoardClock((now) => getElapsedSec(run.chosenAt, now)));
+export function RunClock(props: RunClockProps): ReactElement {
+  const text = formatDuration(useBoardClock((now) => getElapsedSec(props.run.chosenAt, now)));
   return (
-    <Text size={getClockSize(text, isSpacious)} weight="bold" color={color}>
+    <Text size={getClockSize(text, props)} weight="bold" color={props.color}>
       {text}
     </Text>
   );

@@ -39,7 +39,7 @@ export function TileRunDetails(props: TileRunDetailsProps): ReactElement {
         </Text>
       )}
       <View className="flex-row items-center justify-between">
-        <RunClock run={run} color={color} isSpacious={isSpacious} />
+        <RunClock run={run} color={color} isSpacious={isSpacious} hasBadge={hasBadge} />
         {hasBadge && (
           <CourseBadge
             label={course.label}

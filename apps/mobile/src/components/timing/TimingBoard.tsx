@@ -1,5 +1,4 @@
 import type { TimingSession } from "@waypick/sync";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,6 @@ import { useStore } from "zustand";
 
 import { usePlatform } from "../../platform";
 import { useServices } from "../../stores/servicesContext";
-import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { ScreenHeader } from "../common/ScreenHeader";
 import { useLayout } from "../common/useLayout";
@@ -37,7 +35,6 @@ type TimingBoardProps = {
   menuItems?: readonly BoardMenuItem[];
   /** Whether a device is offline, so that starts and finishes may be missing. */
   isCountStale?: boolean;
-  onBack?: () => void;
   /** Omitted on a helper's device. */
   teacher?: TeacherControls;
   /** Sheets, which need the board's `Screen` as an ancestor. */
@@ -52,7 +49,6 @@ export function TimingBoard({
   banner,
   menuItems = [],
   isCountStale = false,
-  onBack,
   teacher,
   children,
 }: TimingBoardProps): ReactElement {
@@ -77,11 +73,6 @@ export function TimingBoard({
           title={event.name}
           subtitle={isTablet ? t(`common:activity.${event.activity}`) : undefined}
           help={t(teacher ? "help" : "helperHelp", { returnObjects: true })}
-          leading={
-            onBack && (
-              <IconButton icon={ChevronLeft} label={t("common:actions.back")} onPress={onBack} />
-            )
-          }
           actions={
             <>
               {syncChip}

@@ -177,6 +177,12 @@ describe("a runner who passes the threshold", () => {
 });
 
 describe("the session", () => {
+  it("shows the number of runs to check", async () => {
+    await openBoard(buildLesson({ runs: [buildActiveRun(ANA, 10, { isAfterCutoff: true })] }));
+
+    expect(screen.getByLabelText("1 run to check")).toBeOnTheScreen();
+  });
+
   it("marks an active run late at the limit, and a runner who is back done", async () => {
     await openBoard(buildLesson({ ...anaOut, event: { sessionLimitSec: 540 } }));
 

@@ -7,6 +7,7 @@ import type { ScreenProps } from "../../routes";
 import { HostEventLoader } from "../events/HostEventLoader";
 import { HostSyncChip } from "../hosting/HostSyncChip";
 import { useHasOfflineHelper } from "../hosting/useHelperStatuses";
+import { ConflictButton } from "./ConflictButton";
 import { IncompleteSetup } from "./IncompleteSetup";
 import { TeacherMenu } from "./TeacherMenu";
 import { TeacherSheets } from "./TeacherSheets";
@@ -40,7 +41,12 @@ function TeacherBoard({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
       teacher={{
         onEditRun: actions.openRunEditor,
         onPressAbsentRunner: actions.openArrival,
-        headerActions: <TeacherMenu hostEvent={hostEvent} actions={actions} />,
+        headerActions: (
+          <>
+            <ConflictButton hostEvent={hostEvent} onPress={() => actions.openScreen("Conflicts")} />
+            <TeacherMenu hostEvent={hostEvent} actions={actions} />
+          </>
+        ),
         statusRow: <TeacherStatusRow actions={actions} isCountStale={isCountStale} />,
       }}
     >
