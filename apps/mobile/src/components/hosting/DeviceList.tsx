@@ -11,22 +11,22 @@ import { useHelperStatuses } from "./useHelperStatuses";
 
 export function DeviceList({
   eventId,
-  isHosted,
+  isListening,
 }: {
   eventId: string;
-  isHosted: boolean;
+  isListening: boolean;
 }): ReactNode {
   const { t } = useTranslation("hosting");
   const { hostSession } = useServices();
   const devices = useHelperStatuses(eventId);
   const [selectedDeviceId, setSelectedDeviceId] = useState<string | null>(null);
   const selectedDevice = devices.find((device) => device.id === selectedDeviceId);
-  if (!isHosted && devices.length === 0) return null;
+  if (!isListening && devices.length === 0) return null;
 
   return (
     <Card className="px-4 pt-4 pb-2">
       <Text role="heading" size="heading" weight="semibold">
-        {t(isHosted ? "devices.title" : "devices.joinedTitle")}
+        {t(isListening ? "devices.title" : "devices.joinedTitle")}
       </Text>
       {devices.length === 0 && (
         <Text size="small" color="secondary" className="pt-1 pb-2">

@@ -9,6 +9,7 @@ import { useServices } from "../../stores/servicesContext";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
+import { useLayout } from "../common/useLayout";
 import { useTickValue } from "../common/useTickValue";
 import { SyncStatusChip } from "./SyncStatusChip";
 import type { HelperStatus } from "./useHelperStatuses";
@@ -28,13 +29,17 @@ type DeviceRowProps = { device: HelperStatus; hasDivider: boolean; onRemove: () 
 
 export function DeviceRow({ device, hasDivider, onRemove }: DeviceRowProps): ReactElement {
   const { t } = useTranslation("hosting");
+  const { isLargeText } = useLayout();
   const lastSeenText = useLastSeenText(device.lastSeenAt);
   return (
     <View
       className={`min-h-14 flex-row items-center gap-3 py-2 ${hasDivider ? "border-border border-t" : ""}`}
     >
       <Icon glyph={Tablet} size={22} />
-      <View accessible className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+      <View
+        accessible
+        className={`flex-1 gap-2 ${isLargeText ? "items-start" : "flex-row items-center justify-between"}`}
+      >
         <View className="shrink">
           <Text weight="semibold">{device.name}</Text>
           <Text size="small" color="secondary">

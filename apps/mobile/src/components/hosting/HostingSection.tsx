@@ -54,7 +54,7 @@ export function HostingSection({ hostEvent }: { hostEvent: HostEvent }): ReactEl
         {isHosted && <PermissionBanner />}
         {isHosted && renderStatus()}
       </Card>
-      <DeviceList eventId={eventId} isHosted={isHosted} />
+      <DeviceList eventId={eventId} isListening={isHosted && status === "on"} />
     </View>
   );
 }

@@ -6,12 +6,23 @@ import { Pressable, View } from "react-native";
 import { Text } from "../common/Text";
 import { isGroupSelected, type RunnerSelection, toggleGroup } from "./runnerSelection";
 
-type GroupOptionProps = { label: string; isSelected: boolean; onPress: () => void };
+type GroupOptionProps = {
+  label: string;
+  accessibilityLabel?: string;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
-function GroupOption({ label, isSelected, onPress }: GroupOptionProps): ReactElement {
+function GroupOption({
+  label,
+  accessibilityLabel = label,
+  isSelected,
+  onPress,
+}: GroupOptionProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
       className={`min-h-11 min-w-16 max-w-full items-center justify-center rounded-full border px-4 active:opacity-70 ${isSelected ? "border-primary bg-primary" : "border-border-strong bg-surface"}`}
@@ -30,7 +41,7 @@ type GroupPickerProps = {
 };
 
 export function GroupPicker({ runners, selection, onChange }: GroupPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "join"]);
   const groups = [...groupBy(runners, (runner) => runner.group)];
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -46,6 +57,9 @@ export function GroupPicker({ runners, selection, onChange }: GroupPickerProps):
             <GroupOption
               key={group ?? ""}
               label={group ?? t("noGroup")}
+              accessibilityLabel={
+                group === null ? undefined : t("join:summary.groupLabel", { group })
+              }
               isSelected={isGroupSelected(selection, runnerIds)}
               onPress={() => onChange(toggleGroup(selection, runnerIds))}
             />

@@ -1,5 +1,5 @@
 import { extractJoinCode, JOIN_CODE_LENGTH } from "@waypick/sync";
-import { type ReactElement, type Ref, useContext, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -16,11 +16,12 @@ const styles = StyleSheet.create({ hiddenInput: { opacity: 0.02, color: "transpa
 type JoinCodeFieldProps = {
   ref: Ref<TextInput>;
   value: string;
-  /** Marks the digits without a message, for a refusal that is shown elsewhere. */
   isInvalid: boolean;
   error: string | null;
   onChangeText: (code: string) => void;
   onSubmitEditing: () => void;
+  /** The host's refusal. The field scrolls into view when it appears. */
+  banner: ReactNode;
 };
 
 /** One box for each digit, under a single invisible input, so that paste and backspace work. */
@@ -29,6 +30,7 @@ export function JoinCodeField({
   isInvalid,
   onChangeText,
   error,
+  banner,
   ...inputProps
 }: JoinCodeFieldProps): ReactElement {
   const { t } = useTranslation("join");
@@ -44,7 +46,14 @@ export function JoinCodeField({
   }
 
   return (
-    <View ref={fieldRef} collapsable={false} className="gap-2">
+    <View
+      ref={fieldRef}
+      collapsable={false}
+      className="gap-2"
+      onLayout={() => {
+        if (banner) setFocusedField(fieldRef.current);
+      }}
+    >
       <SectionLabel>{t("code.label")}</SectionLabel>
       <View>
         <View aria-hidden className="flex-row gap-2.5">
@@ -85,6 +94,7 @@ export function JoinCodeField({
           {error}
         </Text>
       )}
+      {banner}
     </View>
   );
 }

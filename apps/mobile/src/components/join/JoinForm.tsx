@@ -83,10 +83,10 @@ export function JoinForm({ params }: { params: RootParamList["Join"] }): ReactEl
           error={form.isCodeIncomplete ? t("code.incomplete") : null}
           onChangeText={(code) => updateFields({ code })}
           onSubmitEditing={submitForm}
+          banner={refusalReason && <Banner tone="danger" message={t(`refusal.${refusalReason}`)} />}
         />
       </FormScrollView>
       <ScreenFooter>
-        {refusalReason && <Banner tone="danger" message={t(`refusal.${refusalReason}`)} />}
         <Button
           label={getSubmitLabel()}
           isBusy={form.isConnecting}
