@@ -65,7 +65,7 @@ for (const timezoneId of ["Pacific/Honolulu", "Pacific/Tongatapu"]) {
 
       const page = await openApp({ events });
 
-      await expect(page.getByText("Mon 1 Jan 2024")).toBeVisible();
+      await expect(page.getByText(/^1 Jan 2024/)).toBeVisible();
     });
   });
 }

@@ -14,7 +14,8 @@ test("events: empty", async ({ openApp, captureState }) => {
 });
 
 test("events: list and actions", async ({ openApp, captureState }) => {
-  const events = createSampleTerm(Date.now());
+  // axe misreads the label of a card that the viewport's edge cuts, so the list fits on a phone.
+  const events = createSampleTerm(Date.now()).slice(0, 5);
   const [liveName = "", readyName = ""] = events.map(({ event }) => event.name);
   const page = await openApp({ events });
   await expect(page.getByText("out", { exact: true })).toBeVisible();

@@ -110,3 +110,18 @@ it("records no originalRun for a run that the run editor added", async () => {
 
   expect(getRecord()?.originalRun).toBeNull();
 });
+
+it("drops an equivalent superseded finish when the teacher corrects the run", async () => {
+  const { hostEvent, changeRun, getRecord } = await openHostEvent();
+  const conflicts = [200_500, 260_000].map((finishedAt) => ({
+    kind: "supersededVersion",
+    deviceId: "helper",
+    status: "finished",
+    finishedAt,
+  }));
+  await hostEvent.commitRunRecords([{ ...getRecord(), conflicts }]);
+
+  await changeRun({ finishedAt: 150_000, correctedAt: 300_000 });
+
+  expect(getRecord()?.conflicts).toEqual([conflicts[1]]);
+});

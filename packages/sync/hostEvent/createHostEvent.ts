@@ -1,4 +1,4 @@
-import type { RunChange } from "@waypick/domain";
+import { getConflictsAfterOverride, type Run, type RunChange } from "@waypick/domain";
 import { createHostRunRecord, type HostRunRecord, type StoredEvent } from "@waypick/storage";
 import { createStore } from "zustand/vanilla";
 
@@ -10,11 +10,19 @@ export type HostEventOptions = {
   getTimeMs: () => number;
 };
 
-function applyRunChange(record: HostRunRecord | undefined, { run }: RunChange): HostRunRecord {
-  if (!record) return createHostRunRecord(run);
-  if (run.correctedAt === null) return { ...record, run, originalRun: null };
+function getOriginalRun(record: HostRunRecord, newRun: Run): Run | null {
+  if (newRun.correctedAt === null) return null;
   const isFirstCorrection = record.run.correctedAt === null;
-  return { ...record, run, originalRun: isFirstCorrection ? record.run : record.originalRun };
+  return isFirstCorrection ? record.run : record.originalRun;
+}
+
+function applyRunChange(
+  record: HostRunRecord | undefined,
+  { kind, run }: RunChange,
+): HostRunRecord {
+  if (!record) return createHostRunRecord(run);
+  const conflicts = kind === "override" ? getConflictsAfterOverride(record) : record.conflicts;
+  return { ...record, run, originalRun: getOriginalRun(record, run), conflicts };
 }
 
 function mergeRecords(
