@@ -31,6 +31,7 @@ test("a new event", async ({ openApp, captureState }) => {
   await clickButton(page, "Add course");
   await captureState(page, "setup-course-errors");
   await clickButton(page, "Cancel");
+  await clickButton(page, "Discard");
 
   await openSetupTab(page, "Scoring");
   await page.getByRole("textbox", { name: "Grade maximum" }).fill("0");
@@ -86,6 +87,9 @@ test("an event that has runs", async ({ openApp, captureState }) => {
   await clickButton(page, "Cancel");
   await clickButton(page, "Reorder");
   await captureState(page, "setup-runners-reorder");
+  await clickButton(page, /^Move Ana Silva, now/);
+  await captureState(page, "setup-runner-position");
+  await clickButton(page, "Cancel");
 
   const detailsButton = page.getByRole("button", { name: /^Event details/ });
   if (await detailsButton.isVisible()) {

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { createCourseForm, createNextCourse, parseCourseForm } from "./courseForm";
 import { createEventForm, parseEventForm } from "./eventForm";
-import { parseRunnerForm } from "./runnerForm";
+import { parsePositionForm, parseRunnerForm } from "./runnerForm";
 
 describe("parseRunnerForm", () => {
   it("normalises the name and stores a blank group as null", () => {
@@ -18,6 +18,12 @@ describe("parseRunnerForm", () => {
       displayName: "required",
       group: "tooLong",
     });
+  });
+});
+
+describe("parsePositionForm", () => {
+  it.each(["0", "31", ""])("refuses %j among 30 runners", (position) => {
+    expect(parsePositionForm({ position }, 30).refusal).toEqual({ position: "invalid" });
   });
 });
 

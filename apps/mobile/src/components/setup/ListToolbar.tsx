@@ -25,9 +25,11 @@ export function ListToolbar({
 }: ListToolbarProps): ReactElement {
   const { t } = useTranslation(["setup", "common"]);
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between">
-      <SectionLabel>{label}</SectionLabel>
-      <View className="-mr-2 flex-row flex-wrap">
+    <View className="flex-row flex-wrap items-center justify-between">
+      <View className="min-h-11 justify-center">
+        <SectionLabel>{label}</SectionLabel>
+      </View>
+      <View className="-mx-3.5 flex-row flex-wrap">
         {isReordering && onSort && (
           <Button
             isCompact

@@ -1,10 +1,12 @@
 import type { EventConfig } from "@waypick/domain";
+import Save from "lucide-react-native/icons/save";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../common/Button";
 import { DiscardChangesSheet } from "../common/DiscardChangesSheet";
+import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { ScreenHeader } from "../common/ScreenHeader";
 import { useLayout } from "../common/useLayout";
@@ -31,20 +33,27 @@ export function SetupLayout({
   children,
 }: SetupLayoutProps): ReactElement {
   const { t } = useTranslation(["setup", "common"]);
-  const { isTwoPane } = useLayout();
+  const { isTablet, isTwoPane, isLargeText } = useLayout();
   const leaveGuard = useLeaveGuard();
   const saveSetup = useSaveSetup(onOpenTab, (config) => {
     // The write retries by itself on a full disk, so leaving does not wait for it.
     void onSave(config);
     leaveGuard.leaveToDashboard(config.event.id);
   });
+  const saveButtonProps = { label: t("common:actions.save"), onPress: () => saveSetup() };
 
   return (
     <Screen hasTabBar>
       <ScreenHeader
         title={t(isNew ? "title.new" : "title.edit")}
         help={t(`help.${tab}`, { returnObjects: true })}
-        actions={<Button isCompact label={t("common:actions.save")} onPress={() => saveSetup()} />}
+        actions={
+          isLargeText && !isTablet ? (
+            <IconButton icon={Save} iconSize={32} {...saveButtonProps} />
+          ) : (
+            <Button isCompact {...saveButtonProps} />
+          )
+        }
       />
       <View className={`flex-1 ${isTwoPane ? "flex-row" : "flex-col"}`}>
         <EventDetails />

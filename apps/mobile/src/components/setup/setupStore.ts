@@ -8,6 +8,7 @@ import {
   type EventForm,
   hasPastedText,
   type Paste,
+  parseEventForm,
   type RunnerDraft,
   type SetupDraft,
 } from "@waypick/domain";
@@ -36,6 +37,8 @@ export type SetupState = {
   runnerUndo: RunnerUndo | null;
   sheet: SetupSheet | null;
   hasAttemptedSave: boolean;
+  /** A phone shows the name field until a named event needs the room for a paste. */
+  isNameFieldOpen: boolean;
   updateEventForm(fields: Partial<EventForm>): void;
   setRunners(runners: readonly RunnerDraft[], undoMessage?: string): void;
   setCourses(courses: readonly CourseDraft[]): void;
@@ -60,11 +63,16 @@ export function createSetupStore(getData: () => EventData): SetupStore {
     runnerUndo: null,
     sheet: null,
     hasAttemptedSave: false,
+    isNameFieldOpen: initialDraft.event.name === "",
 
     updateEventForm: (fields) => set({ eventForm: { ...get().eventForm, ...fields } }),
     setCourses: (courses) => set({ courses }),
-    setPaste: (paste) => set({ paste, runnerUndo: null }),
     setSheet: (sheet) => set({ sheet }),
+
+    setPaste(paste) {
+      const isFormValid = parseEventForm(get().eventForm, initialDraft.event).isOk;
+      set({ paste, runnerUndo: null, isNameFieldOpen: get().isNameFieldOpen && !isFormValid });
+    },
 
     setRunners(runners, message) {
       const previous = { runners: get().runners, paste: get().paste };

@@ -1,5 +1,6 @@
 import type { FormErrors, FormResult } from "@waypick/domain";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 type Form<TForm, TValues> = {
   form: TForm;
@@ -23,6 +24,11 @@ export function useForm<TForm extends object, TValues>(
     errors: hasAttemptedSubmit && !result.isOk ? result.refusal : {},
     hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
     updateForm: (fields) => setForm((previousForm) => ({ ...previousForm, ...fields })),
-    submitForm: () => (result.isOk ? onSubmit(result.value) : setHasAttemptedSubmit(true)),
+    submitForm() {
+      // The keyboard can hide the field that has the error.
+      Keyboard.dismiss();
+      if (result.isOk) onSubmit(result.value);
+      else setHasAttemptedSubmit(true);
+    },
   };
 }

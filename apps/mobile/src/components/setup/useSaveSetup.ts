@@ -50,8 +50,8 @@ export function useSaveSetup(
 
     const event = parseEventForm(state.eventForm, initialDraft.event);
     if (!event.isOk) {
-      // The name's error shows on every tab; the other fields are on the Scoring tab.
-      if (!event.refusal.name) openTab("Scoring");
+      if (event.refusal.name) store.setState({ isNameFieldOpen: true });
+      else openTab("Scoring");
       return;
     }
     if (confirmation === undefined && hasPastedText(state.paste)) {

@@ -8,11 +8,9 @@ import { CourseBadge } from "../../common/CourseBadge";
 import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { useLayout } from "../../common/useLayout";
+import { isBadgeLabel } from "../../timing/courseLabel";
 import { MoveButtons } from "../MoveButtons";
 import { ExampleRuns } from "./PenaltyExample";
-
-/** A longer label goes above the points, where it has the row's whole width. */
-const MAX_LEADING_LABEL_LENGTH = 2;
 
 type CourseRowProps = {
   course: CourseDraft;
@@ -38,7 +36,7 @@ export function CourseRow({
   const points = t("common:pointCount", { count: course.points });
   const threshold = formatDuration(course.thresholdSec);
   const rule = t(`courses.rule.${penaltyMode}`, { threshold, penaltyPerMin });
-  const isLabelLeading = label.length <= MAX_LEADING_LABEL_LENGTH;
+  const isLabelLeading = isBadgeLabel(label);
 
   return (
     <View className={`flex-row items-center ${isFirst ? "" : "border-border border-t"}`}>

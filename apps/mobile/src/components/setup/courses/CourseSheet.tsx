@@ -12,8 +12,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../common/Banner";
+import { FormSheet } from "../../common/FormSheet";
 import { IconButton } from "../../common/IconButton";
-import { FormSheet } from "../FormSheet";
 import { useSetupState, useSetupStore } from "../setupStore";
 import { useForm } from "../useForm";
 import { CourseFields } from "./CourseFields";

@@ -16,7 +16,6 @@ import { Banner } from "../../common/Banner";
 import { Button } from "../../common/Button";
 import { Card } from "../../common/Card";
 import { EmptyState } from "../../common/EmptyState";
-import { ScreenFooter } from "../../common/ScreenFooter";
 import { ListToolbar } from "../ListToolbar";
 import { useSetupState } from "../setupStore";
 import { CourseRow } from "./CourseRow";
@@ -30,6 +29,7 @@ export function CoursesTab(): ReactElement {
   const [isReordering, setIsReordering] = useState(false);
   const [editedCourse, setEditedCourse] = useState<CourseDraft | null>(null);
   const isEmpty = courses.length === 0;
+  const isFull = courses.length >= MAX_COURSE_COUNT;
 
   return (
     <View className="flex-1">
@@ -60,20 +60,23 @@ export function CoursesTab(): ReactElement {
               />
             ))}
           </Card>
+          {isFull && (
+            <View className="pt-3">
+              <Banner tone="neutral" message={t("courses.full", { max: MAX_COURSE_COUNT })} />
+            </View>
+          )}
         </ScrollView>
       )}
-      <ScreenFooter>
-        {courses.length >= MAX_COURSE_COUNT ? (
-          <Banner tone="neutral" message={t("courses.full", { max: MAX_COURSE_COUNT })} />
-        ) : (
+      {!isFull && (
+        <View className="px-4 pt-2 pb-3">
           <Button
             variant={isEmpty ? "primary" : "secondary"}
             icon={Plus}
             label={t("courses.add", { label: getNextCourseLabel(courses) })}
             onPress={() => setEditedCourse(createNextCourse(courses, createId()))}
           />
-        )}
-      </ScreenFooter>
+        </View>
+      )}
       {editedCourse && <CourseSheet course={editedCourse} onClose={() => setEditedCourse(null)} />}
     </View>
   );

@@ -10,6 +10,7 @@ import { View } from "react-native";
 
 import { SectionLabel } from "../../common/SectionLabel";
 import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
 
 const LONGEST_OVERTIME_SEC = 125;
 /** On the threshold, one second over it, and a few seconds into a third minute. */
@@ -17,8 +18,9 @@ const OVERTIMES_SEC = [0, 1, LONGEST_OVERTIME_SEC];
 
 export function ExampleRuns({ rule }: { rule: CourseRule }): ReactElement {
   const { t } = useTranslation("setup");
+  const { isLargeText } = useLayout();
   return (
-    <View className="flex-row gap-2">
+    <View className={`gap-2 ${isLargeText ? "flex-col" : "flex-row"}`}>
       {OVERTIMES_SEC.map((overtimeSec) => {
         const runSec = rule.thresholdSec + overtimeSec;
         const penalty = calculatePenalty(rule, runSec);
@@ -26,7 +28,7 @@ export function ExampleRuns({ rule }: { rule: CourseRule }): ReactElement {
           <View
             key={overtimeSec}
             accessible
-            className="flex-1 rounded-tile bg-background px-2.5 py-2"
+            className={`rounded-tile bg-background px-2.5 py-2 ${isLargeText ? "" : "flex-1"}`}
           >
             <Text size="caption" color="secondary">
               {t("courses.exampleRun", { time: formatDuration(runSec) })}

@@ -1,6 +1,6 @@
 import { formatCalendarDate } from "@waypick/i18n";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 
@@ -9,15 +9,14 @@ import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { useKeyboardVisibility } from "../../common/useKeyboardVisibility";
 import { useSetupState } from "../setupStore";
-import { useEventForm } from "../useEventForm";
 import { EventNameField } from "./EventDetailsFields";
 
-/** Opens the details sheet. An event that opened with no name also gets its name field here. */
+/** Opens the details sheet. It gives its room to the keyboard, as the tab bar does. */
 export function EventSummary(): ReactElement {
   const { t, i18n } = useTranslation(["setup", "common"]);
-  const { form, errorMessages } = useEventForm();
+  const form = useSetupState((state) => state.eventForm);
   const setSheet = useSetupState((state) => state.setSheet);
-  const [hasNameField] = useState(form.name === "");
+  const hasNameField = useSetupState((state) => state.isNameFieldOpen);
   const isKeyboardVisible = useKeyboardVisibility();
   const activity = t(`common:activity.${form.activity}`);
   const summary = `${formatCalendarDate(form.date, i18n)} · ${activity}`;
@@ -50,11 +49,6 @@ export function EventSummary(): ReactElement {
           </View>
           <Icon glyph={ChevronDown} />
         </Pressable>
-      )}
-      {!hasNameField && errorMessages.name && (
-        <Text role="alert" size="small" weight="medium" color="danger">
-          {errorMessages.name}
-        </Text>
       )}
     </View>
   );

@@ -41,7 +41,6 @@ export function ColumnSheet({ paste, onConfirm, onClose }: ColumnSheetProps): Re
   return (
     <Sheet
       title={t("columns.title")}
-      subtitle={t("columns.subtitle")}
       onClose={onClose}
       footer={
         <>
@@ -62,6 +61,9 @@ export function ColumnSheet({ paste, onConfirm, onClose }: ColumnSheetProps): Re
         </>
       }
     >
+      <Text size="small" color="secondary">
+        {t("columns.subtitle")}
+      </Text>
       {columns.map(({ index, title, samples }) => (
         <View key={index} className="gap-2 border-border border-t pt-3">
           <View>

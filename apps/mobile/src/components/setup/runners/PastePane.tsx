@@ -6,6 +6,7 @@ import { Keyboard, View } from "react-native";
 import { Button } from "../../common/Button";
 import { FormScrollView } from "../../common/FormScrollView";
 import { ScreenFooter } from "../../common/ScreenFooter";
+import { SectionLabel } from "../../common/SectionLabel";
 import { TextField } from "../../common/TextField";
 import { useSetupState } from "../setupStore";
 import { ColumnSheet } from "./ColumnSheet";
@@ -42,9 +43,13 @@ export function PastePane({ onAdd, onEdit, onCancel }: PastePaneProps): ReactEle
 
   return (
     <View className="flex-1">
-      <FormScrollView contentClassName="gap-3 px-4 pt-3.5 pb-2">
+      <FormScrollView contentClassName="gap-3 px-4 pb-2">
+        <View className="-mb-3 min-h-11 justify-center">
+          <SectionLabel>{t("paste.label")}</SectionLabel>
+        </View>
         <TextField
           label={t("paste.label")}
+          isLabelHidden
           placeholder={t("paste.placeholder")}
           value={paste.text}
           error={paste.list.isTextTooLarge ? t("paste.tooLarge") : null}

@@ -25,6 +25,7 @@ export function PastePreview({ paste, review, onChooseColumns }: PastePreviewPro
   const [editedRow, setEditedRow] = useState<ReviewedRow | null>(null);
   const { skippedRows, columns } = paste.list;
   const isOnlyHeaderSkipped = skippedRows.length === 1 && skippedRows[0]?.reason === "header";
+  const duplicateCount = review.rows.filter((row) => row.flag === "duplicate").length;
   const hiddenRowCount = review.rows.length - visibleRowCount;
 
   const removeRows = useCallback(
@@ -40,26 +41,32 @@ export function PastePreview({ paste, review, onChooseColumns }: PastePreviewPro
       <PasteNotices paste={paste} review={review} onEdit={setEditedRow} onRemove={removeRows} />
       {!isOnlyHeaderSkipped && skippedRows.length > 0 && <SkippedRowList rows={skippedRows} />}
       <Card>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-3">
-          <Text role="heading" aria-live="polite" weight="semibold">
-            {t("paste.found", { count: review.rows.length })}
-          </Text>
-          {isOnlyHeaderSkipped && (
-            <Text size="small" color="secondary">
-              {t("skipped.headerOnly")}
+        <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between py-1.5 pl-4">
+          <View className="max-w-full">
+            <Text role="heading" aria-live="polite" weight="semibold">
+              {t("paste.found", { count: review.rows.length })}
             </Text>
+            {duplicateCount > 0 && (
+              <Text size="small" weight="medium" color="warning">
+                {t("paste.duplicates", { count: duplicateCount })}
+              </Text>
+            )}
+            {isOnlyHeaderSkipped && (
+              <Text size="small" color="secondary">
+                {t("skipped.headerOnly")}
+              </Text>
+            )}
+          </View>
+          {columns.length > 1 && review.blocker !== "unconfirmedColumns" && (
+            <Button
+              isCompact
+              variant="plain"
+              icon={Columns3}
+              label={t("columns.open")}
+              onPress={onChooseColumns}
+            />
           )}
         </View>
-        {columns.length > 1 && review.blocker !== "unconfirmedColumns" && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon={Columns3}
-            label={t("columns.open")}
-            onPress={onChooseColumns}
-            className="mx-4 mb-3"
-          />
-        )}
         {review.rows.slice(0, visibleRowCount).map(({ key, ...row }) => (
           <PreviewRow key={key} rowKey={key} {...row} onEdit={setEditedRow} onRemove={removeRows} />
         ))}

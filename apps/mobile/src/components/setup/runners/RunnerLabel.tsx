@@ -30,7 +30,9 @@ export function RunnerLabel({
 }: RunnerLabelProps): ReactElement {
   const { t } = useTranslation(["setup", "common"]);
   const flagLabel = flag ? t(`paste.flags.${flag}`) : null;
-  const description = [displayName, group, flagLabel].filter(Boolean).join(", ");
+  const description = [displayName, flagLabel, group ?? t("common:noGroup")]
+    .filter(Boolean)
+    .join(", ");
   return (
     <Pressable
       role="button"

@@ -8,6 +8,7 @@ import { Card } from "../../common/Card";
 import { EmptyState } from "../../common/EmptyState";
 import { ListToolbar } from "../ListToolbar";
 import { useSetupState } from "../setupStore";
+import { PositionSheet } from "./PositionSheet";
 import { RunnerListRow } from "./RunnerListRow";
 import { RunnerSheet } from "./RunnerSheet";
 import { useRunnerActions } from "./useRunnerActions";
@@ -18,6 +19,7 @@ export function RunnerListPane(): ReactElement {
   const actions = useRunnerActions();
   const [isReordering, setIsReordering] = useState(false);
   const [editedRunner, setEditedRunner] = useState<RunnerDraft | null>(null);
+  const [movedRunner, setMovedRunner] = useState<RunnerDraft | null>(null);
 
   return (
     <View className="flex-1 px-4 pb-1">
@@ -29,7 +31,7 @@ export function RunnerListPane(): ReactElement {
         onSort={actions.sortRunners}
       />
       {runners.length === 0 ? (
-        <Card className="mb-2 flex-1">
+        <Card className="flex-1">
           <EmptyState
             icon={Users}
             title={t("runners.emptyTitle")}
@@ -52,10 +54,20 @@ export function RunnerListPane(): ReactElement {
                 isReordering={isReordering}
                 actions={actions}
                 onEdit={setEditedRunner}
+                onChoosePosition={setMovedRunner}
               />
             )}
           />
         </Card>
+      )}
+      {movedRunner && (
+        <PositionSheet
+          name={movedRunner.displayName}
+          position={runners.indexOf(movedRunner) + 1}
+          runnerCount={runners.length}
+          onMove={(offset) => actions.moveRunner(movedRunner.id, offset)}
+          onClose={() => setMovedRunner(null)}
+        />
       )}
       {editedRunner && (
         <RunnerSheet

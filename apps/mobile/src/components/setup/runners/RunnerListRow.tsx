@@ -5,6 +5,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Button } from "../../common/Button";
 import { IconButton } from "../../common/IconButton";
 import { Text } from "../../common/Text";
 import { MoveButtons } from "../MoveButtons";
@@ -18,6 +19,7 @@ type RunnerListRowProps = {
   isReordering: boolean;
   actions: RunnerActions;
   onEdit: (runner: RunnerDraft) => void;
+  onChoosePosition: (runner: RunnerDraft) => void;
 };
 
 export const RunnerListRow = memo(function RunnerListRow({
@@ -27,14 +29,26 @@ export const RunnerListRow = memo(function RunnerListRow({
   isReordering,
   actions,
   onEdit,
+  onChoosePosition,
 }: RunnerListRowProps): ReactElement {
   const { t } = useTranslation("setup");
   const { displayName: name, group } = runner;
   return (
     <View className={`ml-4 flex-row items-center pr-1 ${isLast ? "" : "border-border border-b"}`}>
-      <Text size="small" color="secondary" className="min-w-7 pr-2">
-        {index + 1}
-      </Text>
+      {isReordering ? (
+        <Button
+          isCompact
+          variant="secondary"
+          label={String(index + 1)}
+          accessibilityLabel={t("reorder.positionOf", { name, position: index + 1 })}
+          onPress={() => onChoosePosition(runner)}
+          className="-ml-2 mr-3 min-w-12"
+        />
+      ) : (
+        <Text size="small" color="secondary" className="min-w-7 pr-2">
+          {index + 1}
+        </Text>
+      )}
       <RunnerLabel
         displayName={name}
         group={group}

@@ -8,8 +8,8 @@ import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { FormSheet } from "../../common/FormSheet";
 import { TextField } from "../../common/TextField";
-import { FormSheet } from "../FormSheet";
 import { useForm } from "../useForm";
 
 type RunnerSheetProps = {

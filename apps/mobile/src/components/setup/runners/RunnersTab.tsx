@@ -24,7 +24,7 @@ export function RunnersTab(): ReactElement {
     return (
       <View className="flex-1 flex-row">
         <PastePane />
-        <View className="-ml-4 flex-1">
+        <View className="-ml-4 flex-1 pb-2">
           <RunnerListPane />
         </View>
       </View>

@@ -1,5 +1,6 @@
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Hourglass from "lucide-react-native/icons/hourglass";
+import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,59 +26,67 @@ export function ScoringTab(): ReactElement {
   const changeLimit = (sessionLimitMin: string): void => updateForm({ sessionLimitMin });
 
   return (
-    <FormScrollView contentClassName={`gap-3 px-4 py-3 ${isRow ? "flex-row" : "flex-col"}`}>
+    <FormScrollView contentClassName="gap-3 px-4 py-3">
+      <View className={`gap-3 ${isRow ? "flex-row" : "flex-col"}`}>
+        <SettingCard
+          icon={GraduationCap}
+          title={t("scoring.gradeTitle")}
+          message={t("scoring.gradeMessage")}
+          isInRow={isRow}
+        >
+          <TextField
+            label={t("scoring.gradeMax")}
+            value={form.gradeMax}
+            error={errorMessages.gradeMax}
+            onChangeText={changeGradeMax}
+            inputMode="numeric"
+            selectTextOnFocus
+            returnKeyType="done"
+          />
+          <SegmentedControl
+            label={t("scoring.gradePresets")}
+            options={GRADE_PRESETS.map((value) => ({
+              value,
+              label: t("scoring.gradePreset", { gradeMax: value }),
+            }))}
+            value={form.gradeMax}
+            onChange={changeGradeMax}
+          />
+        </SettingCard>
+        <SettingCard
+          icon={Hourglass}
+          title={t("scoring.limitTitle")}
+          message={t("scoring.limitMessage")}
+          isInRow={isRow}
+        >
+          <TextField
+            label={t("scoring.limit")}
+            unit={t("scoring.limitUnit")}
+            placeholder={t("scoring.noLimit")}
+            value={form.sessionLimitMin}
+            error={errorMessages.sessionLimitSec}
+            onChangeText={changeLimit}
+            inputMode="numeric"
+            selectTextOnFocus
+            returnKeyType="done"
+          />
+          <SegmentedControl
+            label={t("scoring.limitPresets")}
+            options={[
+              { value: "", label: t("scoring.noLimit") },
+              ...LIMIT_PRESETS_MIN.map((value) => ({ value, label: value })),
+            ]}
+            value={form.sessionLimitMin}
+            onChange={changeLimit}
+          />
+        </SettingCard>
+      </View>
       <SettingCard
-        icon={GraduationCap}
-        title={t("scoring.gradeTitle")}
-        message={t("scoring.gradeMessage")}
-        isInRow={isRow}
-      >
-        <TextField
-          label={t("scoring.gradeMax")}
-          value={form.gradeMax}
-          error={errorMessages.gradeMax}
-          onChangeText={changeGradeMax}
-          inputMode="numeric"
-          selectTextOnFocus
-          returnKeyType="done"
-        />
-        <SegmentedControl
-          label={t("scoring.gradePresets")}
-          options={GRADE_PRESETS.map((value) => ({
-            value,
-            label: t("scoring.gradePreset", { gradeMax: value }),
-          }))}
-          value={form.gradeMax}
-          onChange={changeGradeMax}
-        />
-      </SettingCard>
-      <SettingCard
-        icon={Hourglass}
-        title={t("scoring.limitTitle")}
-        message={t("scoring.limitMessage")}
-        isInRow={isRow}
-      >
-        <TextField
-          label={t("scoring.limit")}
-          unit={t("scoring.limitUnit")}
-          placeholder={t("scoring.noLimit")}
-          value={form.sessionLimitMin}
-          error={errorMessages.sessionLimitSec}
-          onChangeText={changeLimit}
-          inputMode="numeric"
-          selectTextOnFocus
-          returnKeyType="done"
-        />
-        <SegmentedControl
-          label={t("scoring.limitPresets")}
-          options={[
-            { value: "", label: t("scoring.noLimit") },
-            ...LIMIT_PRESETS_MIN.map((value) => ({ value, label: value })),
-          ]}
-          value={form.sessionLimitMin}
-          onChange={changeLimit}
-        />
-      </SettingCard>
+        icon={Trophy}
+        title={t("scoring.rankingTitle")}
+        message={t("scoring.rankingMessage")}
+        isInRow={false}
+      />
     </FormScrollView>
   );
 }
@@ -87,7 +96,7 @@ type SettingCardProps = {
   title: string;
   message: string;
   isInRow: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 function SettingCard({ icon, title, message, isInRow, children }: SettingCardProps): ReactElement {

@@ -1,0 +1,50 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { createWriteQueue, loadEventRepository } from "@waypick/storage";
+
+import { flushUpdates, pressButton, renderApp } from "../../../testing/renderApp";
+import { PHONE, setWindowSize } from "../../timing/testing/boardSteps";
+
+export const PASTE_BOX = "Paste your class list";
+
+export async function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function openNewEvent() {
+  setWindowSize(PHONE);
+  const platform = await renderApp();
+  await pressButton("New event");
+  await fillField("Event name", "Park");
+  return platform;
+}
+
+export async function openSetup(data) {
+  setWindowSize(PHONE);
+  const platform = await renderApp({ events: [data] });
+  await pressButton(new RegExp(`^${data.event.name}, `));
+  await pressButton("Edit setup");
+  return platform;
+}
+
+/** Returns "name, group" or "name, flag, group" for each row of the visible list or preview. */
+export function listRunnerRows() {
+  return screen
+    .queryAllByLabelText(/^Edit (?!setup)/)
+    .map((row) => row.props.accessibilityLabel.replace("Edit ", ""));
+}
+
+export function listRunnerNames() {
+  return listRunnerRows().map((row) => row.split(",")[0]);
+}
+
+export async function readStoredConfigs({ storage }) {
+  const repository = await loadEventRepository({ storage, writeQueue: createWriteQueue() });
+  const eventIds = [...repository.summariesById.keys()];
+  return Promise.all(eventIds.map(async (id) => (await repository.loadEvent(id)).config));
+}
+
+export async function pressColumnRole(columnTitle, roleLabel) {
+  fireEvent.press(within(screen.getByLabelText(columnTitle)).getByLabelText(roleLabel));
+  await flushUpdates();
+}
