@@ -15,6 +15,7 @@ import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
 import { CourseBadge } from "../common/CourseBadge";
+import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { useHelperDevices } from "../hosting/useHelperStatuses";
 import { formatTimeOfDay, useRunText } from "../runEditor/useRunText";
@@ -25,6 +26,8 @@ const ANSWERS = ["keep", "replace"] as const;
 type ConflictCardProps = {
   conflict: Conflict;
   config: EventConfig;
+  /** Undefined for a deleted runner. */
+  shortName: string | undefined;
   onAnswer: (conflict: Conflict, answer: ConflictAnswer, label: string) => void;
   onFix: (runId: string) => void;
 };
@@ -43,13 +46,15 @@ function useDeviceName(conflict: Conflict): string {
 export function ConflictCard({
   conflict,
   config,
+  shortName,
   onAnswer,
   onFix,
 }: ConflictCardProps): ReactElement {
   const { t } = useTranslation("conflicts");
   const { getRunnerName, getCourseLabel } = useRunText(config);
   const { run } = conflict;
-  const name = getRunnerName(run.runnerId);
+  const fullName = getRunnerName(run.runnerId);
+  const name = shortName ?? fullName;
   const text = describeConflict(conflict, {
     t,
     name,
@@ -62,7 +67,7 @@ export function ConflictCard({
       <View className="flex-row items-start gap-2">
         <View className="flex-1 gap-1">
           <Text role="heading" size="heading" weight="semibold">
-            {name}
+            {fullName}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <CourseBadge label={getCourseLabel(run.courseId)} size="small" />
@@ -72,15 +77,14 @@ export function ConflictCard({
           </View>
         </View>
         {!isUndoneStart(run) && (
-          <Button
-            variant="plain"
-            isCompact
-            icon={Pencil}
-            label={t("fix")}
-            accessibilityLabel={t("fixLabel", { name })}
-            onPress={() => onFix(run.id)}
-            className="-mt-2 -mr-3"
-          />
+          <View className="-mt-2.5 -mr-2.5">
+            <IconButton
+              icon={Pencil}
+              iconSize={20}
+              label={t("fixLabel", { name })}
+              onPress={() => onFix(run.id)}
+            />
+          </View>
         )}
       </View>
       <Text className="grow">{text.question}</Text>

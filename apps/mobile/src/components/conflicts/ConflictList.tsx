@@ -21,15 +21,19 @@ export function ConflictList({ hostEvent }: { hostEvent: HostEvent }): ReactElem
   const { t } = useTranslation(["conflicts", "common"]);
   const navigation = useRootNavigation();
   const { width, fontScale, isTablet } = useLayout();
-  const { state, conflicts, lastAnswer, answerConflict } = useConflictsScreen(hostEvent);
+  const { state, conflicts, shortNamesById, lastAnswer, answerConflict } =
+    useConflictsScreen(hostEvent);
   const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
+  const eventName = state.event.name;
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
 
   return (
     <Screen>
       <ScreenHeader
         title={t("title")}
-        subtitle={conflicts.length > 0 ? t("count", { count: conflicts.length }) : state.event.name}
+        subtitle={
+          conflicts.length > 0 ? t("subtitle", { count: conflicts.length, eventName }) : eventName
+        }
         help={t("help", { returnObjects: true })}
       />
       {conflicts.length === 0 ? (
@@ -52,6 +56,7 @@ export function ConflictList({ hostEvent }: { hostEvent: HostEvent }): ReactElem
               <ConflictCard
                 conflict={item}
                 config={state}
+                shortName={shortNamesById.get(item.run.runnerId)}
                 onAnswer={answerConflict}
                 onFix={(runId) => setEditorTarget({ runId })}
               />

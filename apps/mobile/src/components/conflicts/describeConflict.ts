@@ -6,9 +6,9 @@ import {
   isUndoneStart,
   type Run,
 } from "@waypick/domain";
-import type { TFunction } from "i18next";
+import type { UseTranslationResponse } from "react-i18next";
 
-type Translate = TFunction<"conflicts">;
+type Translate = UseTranslationResponse<"conflicts", undefined>["t"];
 
 export type ConflictText = { question: string } & Record<ConflictAnswer, string>;
 

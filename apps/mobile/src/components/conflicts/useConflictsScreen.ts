@@ -1,9 +1,11 @@
 import {
   type Conflict,
   type ConflictAnswer,
+  getShortNames,
   resolveConflict,
   restoreRunReferences,
   selectConflicts,
+  selectListed,
   undoConflictAnswer,
 } from "@waypick/domain";
 import type { HostRunRecord } from "@waypick/storage";
@@ -21,6 +23,7 @@ type LastAnswer = { label: string; previousRecord: HostRunRecord; record: HostRu
 type ConflictsScreenState = {
   state: HostEventState;
   conflicts: Conflict[];
+  shortNamesById: ReadonlyMap<string, string>;
   /** Null once the answered run has changed again. */
   lastAnswer: { label: string; undo(): void } | null;
   answerConflict(conflict: Conflict, answer: ConflictAnswer, label: string): void;
@@ -30,6 +33,7 @@ export function useConflictsScreen(hostEvent: HostEvent): ConflictsScreenState {
   const { clock, haptics } = usePlatform();
   const state = useStore(hostEvent.store);
   const conflicts = useMemo(() => selectConflicts(state), [state]);
+  const shortNamesById = useMemo(() => getShortNames(selectListed(state.runners)), [state.runners]);
   const [lastAnswer, setLastAnswer] = useState<LastAnswer | null>(null);
   const lastTapAt = useRef(-Infinity);
 
@@ -67,6 +71,7 @@ export function useConflictsScreen(hostEvent: HostEvent): ConflictsScreenState {
   return {
     state,
     conflicts,
+    shortNamesById,
     answerConflict,
     lastAnswer: canUndo ? { label: lastAnswer.label, undo: () => undoAnswer(lastAnswer) } : null,
   };
