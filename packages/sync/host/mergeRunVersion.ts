@@ -1,4 +1,4 @@
-import { isUndoneStart, type Run } from "@waypick/domain";
+import { isUndoneStart, type Run, TEACHER_LAMPORT_INCREMENT } from "@waypick/domain";
 import type { HostRunRecord, RunUpsert } from "@waypick/storage";
 
 import type { RejectionReason } from "../protocol/messageSchemas";
@@ -29,12 +29,22 @@ function isBaseCurrent({ run, appliedUpsertLamport }: HostRunRecord, base: BaseV
   return base.lamport === run.lamport || base.lamport === appliedUpsertLamport;
 }
 
-/** A finish from before a correction contradicts it, and one for another runner is misplaced. */
-function canReapplyFinish(storedRun: Run, finish: Run): boolean {
+/**
+ * Whether the teacher overrode the run after `finish` started from it, and left it active.
+ * A finish from before a correction contradicts it, and one for another runner is misplaced.
+ */
+function canReapplyFinish(storedRun: Run, finish: Run, hostId: string): boolean {
+  const baseLamport = finish.lamport - 1;
   return (
+    storedRun.deviceId === hostId &&
+    storedRun.lamport >= baseLamport + TEACHER_LAMPORT_INCREMENT &&
     storedRun.runnerId === finish.runnerId &&
     (finish.finishedAt ?? 0) >= Math.max(storedRun.chosenAt, storedRun.correctedAt ?? 0)
   );
+}
+
+function isEndedByTeacher(run: Run): boolean {
+  return run.status === "abandoned" || (run.status === "void" && !isUndoneStart(run));
 }
 
 /** Undoing a finish that had superseded another device's finish brings that one back. */
@@ -81,12 +91,11 @@ export function mergeRunVersion(
     return accept(applyOwnUndo(record, version, hostId));
   }
   if (isFinish && storedRun.status === "running") {
-    if (isCurrent || canReapplyFinish(storedRun, version)) {
+    if (isCurrent || canReapplyFinish(storedRun, version, hostId)) {
       return accept(applyOutcome(record, version, nextLamport));
     }
   }
-  const isSupersedable = storedRun.status === "finished" || isUndoneStart(storedRun);
-  if (isFinish && isSupersedable && isNewerVersion(version, storedRun)) {
+  if (isFinish && !isEndedByTeacher(storedRun) && isNewerVersion(version, storedRun)) {
     return accept(addVersionConflict(applyOutcome(record, version, version.lamport), storedRun));
   }
   return { record: addVersionConflict(record, version), rejectionReason: "staleVersion" };

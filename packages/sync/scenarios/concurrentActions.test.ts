@@ -1,0 +1,234 @@
+import { correctRun, finishTeamRuns, selectActiveRuns, selectCountedRuns } from "@waypick/domain";
+import { describe, expect, it } from "vitest";
+
+import { COURSE_IDS, RUNNER_IDS } from "../testing/testHost";
+import {
+  advanceTime,
+  installFakeTimers,
+  restoreRoute,
+  startTestLesson,
+} from "../testing/testLesson";
+import {
+  commitResult,
+  createContext,
+  endActiveRun,
+  getOnlyRun,
+  getRuns,
+  startRun,
+  undoChanges,
+} from "../testing/timingActions";
+
+installFakeTimers();
+
+/** A helper starts a run, and has been offline for the 60 s since. */
+async function startWithOfflineHelper(deviceId = "a") {
+  const lesson = await startTestLesson();
+  const offline = await lesson.addHelper(deviceId);
+  const online = await lesson.addHelper("b");
+  startRun(offline.session);
+  await advanceTime(100);
+  offline.route.partition();
+  await advanceTime(59_900);
+  return { lesson, host: lesson.host.event, offline, online };
+}
+
+function correctOnlyRun(host, correction) {
+  const request = { runId: getOnlyRun(host).id, correction, scope: "runner" as const };
+  return commitResult(host, correctRun(host.store.getState(), request, createContext(host)));
+}
+
+describe("two helpers finish one run", () => {
+  it.each([
+    { deviceId: "a", runMs: 90_000, alternativeRunMs: 60_000 },
+    { deviceId: "z", runMs: 60_000, alternativeRunMs: 90_000 },
+  ])("gives the tie to the greater of b and $deviceId, and keeps both", async (expected) => {
+    const { lesson, host, offline, online } = await startWithOfflineHelper(expected.deviceId);
+    endActiveRun(offline.session);
+    await advanceTime(30_000);
+    endActiveRun(online.session);
+
+    await restoreRoute(offline);
+
+    const { chosenAt } = getOnlyRun(host);
+    expect(lesson.getConflicts()).toMatchObject([
+      {
+        kind: "version",
+        run: { finishedAt: chosenAt + expected.runMs },
+        alternativeRun: { finishedAt: chosenAt + expected.alternativeRunMs },
+      },
+    ]);
+    expect([getRuns(offline.session), getRuns(online.session)]).toEqual([
+      getRuns(host),
+      getRuns(host),
+    ]);
+  });
+
+  it("asks nothing when the finishes are within 2 s", async () => {
+    const { lesson, host, offline, online } = await startWithOfflineHelper();
+    endActiveRun(offline.session);
+    await advanceTime(2000);
+    endActiveRun(online.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host).status).toBe("finished");
+    expect(lesson.getConflicts()).toEqual([]);
+  });
+
+  it("lists a finish that arrives after the other one was undone", async () => {
+    const { lesson, host, offline, online } = await startWithOfflineHelper("z");
+    endActiveRun(offline.session);
+    undoChanges(online.session, endActiveRun(online.session));
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host).status).toBe("running");
+    expect(lesson.getConflicts()).toMatchObject([{ alternativeRun: { status: "finished" } }]);
+  });
+
+  it.each(["a", "z"])("keeps b's finish when %s undoes its own", async (deviceId) => {
+    const { lesson, host, offline, online } = await startWithOfflineHelper(deviceId);
+    undoChanges(offline.session, endActiveRun(offline.session));
+    await advanceTime(30_000);
+    const [{ run }] = endActiveRun(online.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host)).toMatchObject({ status: "finished", finishedAt: run.finishedAt });
+    expect(lesson.getConflicts()).toMatchObject([{ alternativeRun: { status: "running" } }]);
+  });
+});
+
+describe("a teacher's decision and a stale finish", () => {
+  it.each(["void", "retired"] as const)("keeps %s and lists the finish", async (ending) => {
+    const { lesson, host, offline } = await startWithOfflineHelper("z");
+    const [{ run }] = endActiveRun(host, ending);
+    endActiveRun(offline.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host)).toEqual(run);
+    expect(getOnlyRun(offline.session)).toEqual(run);
+    expect(lesson.getConflicts()).toMatchObject([{ alternativeRun: { status: "finished" } }]);
+  });
+
+  it("reapplies the finish when the teacher has undone the void", async () => {
+    const { lesson, host, offline } = await startWithOfflineHelper();
+    undoChanges(host, endActiveRun(host, "void"));
+    const [{ run }] = endActiveRun(offline.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host)).toEqual({ ...run, lamport: 1003 });
+    expect(lesson.getConflicts()).toEqual([]);
+  });
+
+  it("applies the helper's undo of a reapplied finish", async () => {
+    const { lesson, host, offline } = await startWithOfflineHelper();
+    undoChanges(host, endActiveRun(host, "void"));
+    undoChanges(offline.session, endActiveRun(offline.session));
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host)).toMatchObject({ status: "running", lamport: 1004 });
+    expect(lesson.getConflicts()).toEqual([]);
+  });
+
+  it("keeps a corrected course and takes a later finish", async () => {
+    const { host, offline } = await startWithOfflineHelper();
+    correctOnlyRun(host, { courseId: COURSE_IDS[1] });
+    await advanceTime(1000);
+    const [{ run }] = endActiveRun(offline.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host)).toMatchObject({ courseId: COURSE_IDS[1], finishedAt: run.finishedAt });
+  });
+
+  it("keeps a resumed run active against a finish from before the correction", async () => {
+    const { lesson, host, offline } = await startWithOfflineHelper();
+    endActiveRun(offline.session);
+    endActiveRun(host);
+    await advanceTime(1000);
+    correctOnlyRun(host, { outcome: "running" });
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(host).status).toBe("running");
+    expect(lesson.getConflicts()).toHaveLength(1);
+  });
+
+  it("asks nothing when the teacher corrects two finishes that agreed", async () => {
+    const { lesson, host, offline, online } = await startWithOfflineHelper();
+    endActiveRun(offline.session);
+    endActiveRun(online.session);
+    await restoreRoute(offline);
+
+    correctOnlyRun(host, { runSec: 45 });
+
+    expect(lesson.getConflicts()).toEqual([]);
+  });
+
+  it("keeps a corrected time", async () => {
+    const { host, offline } = await startWithOfflineHelper("z");
+    endActiveRun(host);
+    const [{ run }] = correctOnlyRun(host, { runSec: 45 });
+    endActiveRun(offline.session);
+
+    await restoreRoute(offline);
+
+    expect(getOnlyRun(offline.session)).toEqual(run);
+  });
+});
+
+describe("two runs of one runner", () => {
+  it("counts one of two overlapping runs, and lists the other", async () => {
+    const lesson = await startTestLesson();
+    const a = await lesson.addHelper("a");
+    const b = await lesson.addHelper("b");
+    a.route.partition();
+    startRun(a.session);
+    startRun(b.session);
+    await advanceTime(60_000);
+    const [{ run: earlierRun }] = endActiveRun(a.session);
+    await advanceTime(5000);
+    const [{ run: laterRun }] = endActiveRun(b.session);
+
+    await restoreRoute(a);
+
+    expect(selectCountedRuns(getRuns(lesson.host.event))).toEqual([earlierRun]);
+    expect(lesson.getConflicts()).toMatchObject([{ kind: "overlap", excludedRun: laterRun }]);
+  });
+
+  it("lists a run that arrives overlapping one that the teacher voided, once", async () => {
+    const lesson = await startTestLesson();
+    const a = await lesson.addHelper("a");
+    a.route.partition();
+    startRun(a.session);
+    startRun(lesson.host.event);
+    await advanceTime(60_000);
+    endActiveRun(lesson.host.event, "void");
+    const [{ run }] = endActiveRun(a.session);
+
+    await restoreRoute(a);
+
+    expect(lesson.getConflicts()).toMatchObject([{ kind: "voidRunOverlap", run }]);
+  });
+});
+
+it("finishes on one helper a team that started on another", async () => {
+  const lesson = await startTestLesson();
+  const a = await lesson.addHelper("a");
+  const b = await lesson.addHelper("b");
+  const [{ run }] = startRun(a.session, { runnerIds: [...RUNNER_IDS] });
+  await advanceTime(60_000);
+
+  commitResult(
+    b.session,
+    finishTeamRuns(b.session.store.getState(), run.id, createContext(b.session)),
+  );
+  await advanceTime(100);
+
+  expect(getRuns(a.session)).toHaveLength(3);
+  expect(selectActiveRuns(getRuns(a.session))).toEqual([]);
+});
