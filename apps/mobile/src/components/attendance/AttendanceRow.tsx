@@ -7,6 +7,8 @@ import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 
+const MAX_INLINE_NAME_LENGTH = 28;
+
 /** The look of each option while it is selected. */
 const OPTIONS = [
   { attendance: "present", fillClassName: "bg-success-fill", color: "success" },
@@ -32,10 +34,11 @@ export const AttendanceRow = memo(function AttendanceRow({
   const { t } = useTranslation(["attendance", "common"]);
   const { isLargeText } = useLayout();
   const name = runner.displayName;
+  const isStacked = isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
 
   return (
     <Card className="grow justify-center gap-1 p-1.5">
-      <View className={isLargeText ? "gap-1" : "flex-row items-center gap-1"}>
+      <View className={isStacked ? "gap-1.5 pt-1" : "flex-row items-center gap-1"}>
         <View className="shrink grow px-2">
           <Text weight="semibold">{name}</Text>
           {hasGroupLabel && runner.group !== null && (
@@ -44,7 +47,11 @@ export const AttendanceRow = memo(function AttendanceRow({
             </Text>
           )}
         </View>
-        <View role="radiogroup" aria-label={name} className="flex-row rounded-tile bg-background">
+        <View
+          role="radiogroup"
+          aria-label={name}
+          className="flex-row flex-wrap rounded-tile bg-background"
+        >
           {OPTIONS.map(({ attendance, fillClassName, color }) => {
             const isSelected = runner.attendance === attendance;
             const isArrival = attendance === "present" && !isSelected && isSessionRunning;

@@ -10,6 +10,7 @@ import { useShallow } from "zustand/react/shallow";
 import { Screen } from "../common/Screen";
 import { ScreenHeader } from "../common/ScreenHeader";
 import { useLayout } from "../common/useLayout";
+import { ConflictBanner } from "../conflicts/ConflictBanner";
 import { HostingSection } from "../hosting/HostingSection";
 import { CourseSummaryCard } from "./CourseSummaryCard";
 import { DashboardFooter } from "./DashboardFooter";
@@ -27,13 +28,14 @@ export function Dashboard({ hostEvent }: { hostEvent: HostEvent }): ReactElement
   const { event } = config;
   const missingRequirements = getMissingRequirements(config);
 
-  const overview = (
+  const mainColumn = (
     <>
       <StatusCard hostEvent={hostEvent} config={config} />
       <MissingSetupBanner eventId={event.id} missingRequirements={missingRequirements} />
+      <ConflictBanner hostEvent={hostEvent} />
+      <HostingSection hostEvent={hostEvent} />
     </>
   );
-  const hosting = <HostingSection hostEvent={hostEvent} />;
   const courseSummary = <CourseSummaryCard courses={selectListed(config.courses)} />;
 
   return (
@@ -46,16 +48,12 @@ export function Dashboard({ hostEvent }: { hostEvent: HostEvent }): ReactElement
       <ScrollView>
         {isTablet ? (
           <View className="w-full max-w-[1120px] flex-row gap-4 self-center px-6 pb-4">
-            <View className="flex-1 gap-3">
-              {overview}
-              {courseSummary}
-            </View>
-            <View className="flex-1">{hosting}</View>
+            <View className="flex-1 gap-3">{mainColumn}</View>
+            <View className="flex-1">{courseSummary}</View>
           </View>
         ) : (
           <View className="gap-3 px-4 pb-4">
-            {overview}
-            {hosting}
+            {mainColumn}
             {courseSummary}
           </View>
         )}

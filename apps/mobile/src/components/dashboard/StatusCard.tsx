@@ -6,7 +6,6 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { useRootNavigation } from "../../routes";
 import { Button } from "../common/Button";
@@ -16,12 +15,15 @@ import { EventStatusChip } from "../common/EventStatusChip";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { Stat } from "../common/Stat";
+import { useLayout } from "../common/useLayout";
+import { useTickValue } from "../common/useTickValue";
 
 type StatusCardProps = { hostEvent: HostEvent; config: EventConfig };
 
 export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement {
   const { t } = useTranslation("dashboard");
   const navigation = useRootNavigation();
+  const { isLargeText } = useLayout();
   const { event } = config;
   const runners = selectListed(config.runners);
   const courseCount = selectListed(config.courses).length;
@@ -32,14 +34,20 @@ export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement
     .join(" · ");
   const limitText =
     event.sessionLimitSec === null
-      ? "–"
+      ? t("stats.noLimit")
       : t("stats.minutes", { minutes: Math.round(event.sessionLimitSec / 60) });
+  const stats = [
+    { value: `${counts.present}/${runners.length}`, label: t("stats.present") },
+    { value: `${courseCount}`, label: t("stats.courses", { count: courseCount }) },
+    { value: limitText, label: t("stats.limit") },
+    { value: `/${event.gradeMax}`, label: t("stats.grade") },
+  ];
 
   return (
     <Card className="px-4 pt-2">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <EventStatusChip status={event.status} />
-        <ActiveRunChip hostEvent={hostEvent} />
+        {event.startedAt !== null && <ActiveRunChip hostEvent={hostEvent} />}
         <Button
           variant="plain"
           isCompact
@@ -49,11 +57,12 @@ export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement
           onPress={() => navigation.navigate("Setup", { eventId: event.id })}
         />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 pt-1 pb-4">
-        <Stat value={`${counts.present}/${runners.length}`} label={t("stats.present")} />
-        <Stat value={`${courseCount}`} label={t("stats.courses", { count: courseCount })} />
-        <Stat value={limitText} label={t("stats.limit")} />
-        <Stat value={`/${event.gradeMax}`} label={t("stats.grade")} />
+      <View className="flex-row flex-wrap justify-between gap-y-2 pt-1 pb-4">
+        {stats.map((stat) => (
+          <View key={stat.label} className={isLargeText ? "w-1/2" : "pr-2"}>
+            <Stat {...stat} />
+          </View>
+        ))}
       </View>
       {runners.length > 0 && (
         <ListRow
@@ -71,7 +80,8 @@ export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement
 
 function ActiveRunChip({ hostEvent }: { hostEvent: HostEvent }): ReactNode {
   const { t } = useTranslation("dashboard");
-  const count = useStore(hostEvent.store, (state) => selectActiveRuns(state.runs).length);
+  // Unlike a store subscription, a tick does no work while the board covers this screen.
+  const count = useTickValue(() => selectActiveRuns(hostEvent.store.getState().runs).length);
   if (count === 0) return null;
   return <Chip tone="warning" label={t("activeRunCount", { count })} />;
 }

@@ -4,9 +4,10 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { FormSheet } from "../common/FormSheet";
+import { HelpButton } from "../help/HelpButton";
 import { ChoiceField } from "./ChoiceField";
 import { CourseField, OutcomeField, TimeField } from "./RunFormFields";
-import { RunFormFrame } from "./RunFormFrame";
 import { RunnerField, RunnerPickerSheet } from "./RunnerField";
 import { createCorrectionCommand, createRunForm, isResumed } from "./runForm";
 import type { Scope } from "./ScopeField";
@@ -39,13 +40,14 @@ export function CorrectionFormSheet({
 
   return (
     <>
-      <RunFormFrame
+      <FormSheet
         title={getRunnerName(run.runnerId)}
         subtitle={describeRun(run)}
-        saveLabel={t("common:actions.save")}
-        isDirty={state.isDirty}
+        headerActions={<HelpButton help={t("help", { returnObjects: true })} />}
+        submitLabel={t("common:actions.save")}
+        hasChanges={state.hasChanges}
         errorMessage={formRefusal && describeRefusal(formRefusal)}
-        onSave={() =>
+        onSubmit={() =>
           executeCommand(createCorrectionCommand(form, initialForm, { runId: run.id, scope }))
         }
         onClose={onClose}
@@ -66,7 +68,7 @@ export function CorrectionFormSheet({
         <CourseField data={data} state={state} />
         <OutcomeField data={data} state={state} canVoid />
         <RunnerField name={getRunnerName(form.runnerId)} onPress={() => setIsPickingRunner(true)} />
-      </RunFormFrame>
+      </FormSheet>
       {isPickingRunner && (
         <RunnerPickerSheet
           runners={data.runners}

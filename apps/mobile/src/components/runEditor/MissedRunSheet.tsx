@@ -10,9 +10,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { FormSheet } from "../common/FormSheet";
+import { HelpButton } from "../help/HelpButton";
 import { ChoiceField } from "./ChoiceField";
 import { CourseField, OutcomeField, TimeField } from "./RunFormFields";
-import { RunFormFrame } from "./RunFormFrame";
 import { createMissedRunCommand, createMissedRunForm, getSlotKey, selectSlot } from "./runForm";
 import { type RunFormState, useRunForm } from "./useRunForm";
 import { formatTimeOfDay, useRunText } from "./useRunText";
@@ -34,20 +35,21 @@ export function MissedRunSheet({
   );
 
   return (
-    <RunFormFrame
+    <FormSheet
       title={t("missedRun.title")}
       subtitle={getRunnerName(runnerId)}
-      saveLabel={t("missedRun.save")}
-      isDirty={state.isDirty}
+      headerActions={<HelpButton help={t("help", { returnObjects: true })} />}
+      submitLabel={t("missedRun.save")}
+      hasChanges={state.hasChanges}
       errorMessage={state.formRefusal && describeRefusal(state.formRefusal)}
-      onSave={() => state.executeCommand(createMissedRunCommand(state.form))}
+      onSubmit={() => state.executeCommand(createMissedRunCommand(state.form))}
       onClose={onClose}
     >
       <TimeField data={data} state={state} />
       <CourseField data={data} state={state} />
       <OutcomeField data={data} state={state} canVoid={false} />
       <SlotField data={data} state={state} now={hostEvent.getTimeMs()} />
-    </RunFormFrame>
+    </FormSheet>
   );
 }
 

@@ -4,6 +4,7 @@ import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "../common/Banner";
@@ -73,19 +74,21 @@ export function RunActionSheet({
         </>
       }
     >
-      {run.correctedAt !== null && (
-        <Banner
-          tone="neutral"
-          icon={History}
-          title={t("original.title")}
-          message={describeOriginalRun()}
+      <View className="gap-4 pt-2">
+        {run.correctedAt !== null && (
+          <Banner
+            tone="neutral"
+            icon={History}
+            title={t("original.title")}
+            message={describeOriginalRun()}
+          />
+        )}
+        {scopeField}
+        <QuickActionGrid
+          actions={listQuickActions(run, data.event.status === "running")}
+          onPress={handlePressAction}
         />
-      )}
-      {scopeField}
-      <QuickActionGrid
-        actions={listQuickActions(run, data.event.status === "running")}
-        onPress={handlePressAction}
-      />
+      </View>
     </Sheet>
   );
 }

@@ -76,7 +76,7 @@ export function RunnerPickerSheet({
             renderItem={({ item, index }) => (
               <ListRow
                 title={item.displayName}
-                subtitle={item.group ?? undefined}
+                subtitle={(filter.groups.length > 1 && item.group) || undefined}
                 hasDivider={index > 0}
                 trailing={item.id === selectedRunnerId && <Icon glyph={Check} />}
                 onPress={() => onSelect(item.id)}

@@ -8,7 +8,7 @@ import { type EditorCommand, useEditorCommand } from "./useEditorCommand";
 export type RunFormState = {
   form: RunForm;
   initialForm: RunForm;
-  isDirty: boolean;
+  hasChanges: boolean;
   /** A refusal that belongs beside the time field. */
   timeRefusal: CorrectionRefusal | null;
   formRefusal: CorrectionRefusal | null;
@@ -29,7 +29,7 @@ export function useRunForm(
   return {
     form,
     initialForm,
-    isDirty: (["runnerId", "courseId", "outcome", "timeText"] as const).some(
+    hasChanges: (["runnerId", "courseId", "outcome", "timeText"] as const).some(
       (key) => form[key] !== initialForm[key],
     ),
     timeRefusal: isTimeRefusal ? refusal : null,
