@@ -48,6 +48,14 @@ describe("buildClassReport", () => {
     expect(text).toContain(expected);
   });
 
+  it.each([
+    "Tried up to B (100). In time up to B (100). The last two runs had time to spare.",
+    "Tried up to C (150). In time up to A (40). Adjusted well: after missing C",
+    "Tried up to A (40). In time up to A (40). Too few runs to say.",
+  ])("gives each runner their own level and suggestion: %s", (expected) => {
+    expect(text).toContain(expected);
+  });
+
   it("is written in the context's language and decimal separator", () => {
     const frenchText = getText(buildClassReport(createReportInput(), FRENCH));
 

@@ -6,8 +6,9 @@ import {
   type ScoredRun,
 } from "@waypick/domain";
 
-import { describeLevel, describeSuggestion, formatDecisionTime, formatGrade } from "../text";
+import { formatDecisionTime, formatGrade } from "../text";
 import { renderChoicePath } from "./chartSvg";
+import { createChoiceSummarizer } from "./choiceSummary";
 import {
   escapeHtml,
   renderBlock,
@@ -74,12 +75,6 @@ function renderHeading(result: RunnerResult, context: PdfContext): string {
   return `<div class="row">${renderRank(result)}<h3 class="fill">${renderNameAndGroup(runner)}</h3>${stats}${gradeStat}</div>`;
 }
 
-function renderNotes(result: RunnerResult, context: PdfContext): string {
-  const level = describeLevel(result, context.results.courses, context);
-  const suggestion = result.suggestion ? describeSuggestion(result.suggestion, context) : "";
-  return `<p class="note">${renderPointsByCourse(result, context)}<br>${escapeHtml(`${level} ${suggestion}`)}</p>`;
-}
-
 /** Untried courses are left out of a long list, whose chart would be mostly empty. */
 function selectChartCourses({ pointsByCourse }: RunnerResult): Course[] {
   const isListLong = pointsByCourse.length > MAX_FULL_CHART_COURSE_COUNT;
@@ -90,6 +85,7 @@ function selectChartCourses({ pointsByCourse }: RunnerResult): Course[] {
 
 function renderCardContents(
   result: RunnerResult,
+  choiceSummary: string,
   runColumns: TableColumn<ScoredRun>[],
   context: PdfContext,
 ): string[] {
@@ -101,16 +97,18 @@ function renderCardContents(
   if (!firstTable) return [heading];
 
   const chart = renderChoicePath(result.scoredRuns, selectChartCourses(result), CHART_SIZE);
-  const columns = `<div class="row top"><div class="path">${chart}</div><div class="fill">${firstTable}${renderNotes(result, context)}</div></div>`;
+  const notes = `<p class="note">${renderPointsByCourse(result, context)}<br>${escapeHtml(choiceSummary)}</p>`;
+  const columns = `<div class="row top"><div class="path">${chart}</div><div class="fill">${firstTable}${notes}</div></div>`;
   return [`${heading}${columns}`, ...otherTables.map((table) => `${heading}${table}`)];
 }
 
 /** The title shares a block with the first card, so that a page never ends on it. */
 export function renderRunnerCards(context: PdfContext): string {
   const runColumns = getRunColumns(context);
+  const summarizeChoices = createChoiceSummarizer(context);
   const title = `<h2>${context.labels.runnerDetail}</h2>`;
   return context.results.runnerResults
-    .flatMap((result) => renderCardContents(result, runColumns, context))
+    .flatMap((result) => renderCardContents(result, summarizeChoices(result), runColumns, context))
     .map((html, index) => renderBlock(`${index === 0 ? title : ""}<div class="card">${html}</div>`))
     .join("");
 }

@@ -15,7 +15,7 @@ import type { ExportFormat } from "./exportFormats";
 import { PdfPreview } from "./PdfPreview";
 
 const PHONE_ROW_COUNT = 4;
-const TABLET_ROW_COUNT = 12;
+const TABLET_ROW_COUNT = 15;
 const TABLE_BUILDERS = { runnersCsv: buildRunnersTable, runsCsv: buildRunsTable };
 
 type ExportPreviewProps = { format: ExportFormat; input: ReportInput; textContext: TextContext };

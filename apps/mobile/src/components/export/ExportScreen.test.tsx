@@ -87,7 +87,7 @@ it("explains that sharing is unavailable, and writes no file", async () => {
 
   await pressButton("Share PDF");
 
-  expect(screen.getByText("Sharing is not available on this device")).toBeOnTheScreen();
+  expect(screen.getByText("Sharing is not available")).toBeOnTheScreen();
   expect(output.pdfs).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import type { TextContext } from "@waypick/reports";
+import { createTextContext, type TextContext } from "@waypick/reports";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,10 +6,11 @@ import { usePlatform } from "../../platform";
 
 /** The app's language with the device's decimal separator, for the text in `@waypick/reports`. */
 export function useTextContext(): TextContext {
-  const { t, i18n } = useTranslation("reports");
+  // react-i18next returns a new `i18n` object after each change of language.
+  const { i18n } = useTranslation();
   const { deviceInfo } = usePlatform();
   return useMemo(
-    () => ({ i18n, t, decimalSeparator: deviceInfo.getLocale().decimalSeparator }),
-    [i18n, t, deviceInfo],
+    () => createTextContext(i18n, deviceInfo.getLocale().decimalSeparator),
+    [i18n, deviceInfo],
   );
 }
