@@ -119,10 +119,9 @@ test("200 runners", async ({ openApp, captureState }) => {
   const page = await openApp({ events: [data] });
   await openLiveBoard(page);
   await captureState(page, "timing-200-runners");
-  await page
-    .getByRole("button", { name: /, ready$/ })
-    .first()
-    .click();
+  const { displayName } = data.runners[199];
+  await page.getByRole("textbox", { name: "Search runners" }).fill(displayName);
+  await getTile(page, displayName).click();
   await captureState(page, "timing-12-courses");
   await pressButton(page, "Cancel");
   await page.getByRole("textbox", { name: "Search runners" }).fill("xyz");

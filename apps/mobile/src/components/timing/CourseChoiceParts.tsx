@@ -9,15 +9,11 @@ import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
-import { useLayout } from "../common/useLayout";
 import { HelpButton } from "../help/HelpButton";
 import { useBoard, useBoardClock, useBoardView } from "./boardContext";
-import { CourseOption } from "./CourseOption";
+import { CourseGrid } from "./CourseGrid";
 import { PartnerPicker, SelectedPartners } from "./Partners";
 import type { CourseChoice } from "./useCourseChoice";
-
-const MAX_SPACIOUS_COURSE_COUNT = 6;
-const MAX_COURSE_ROW_HEIGHT = 132;
 
 type ChoiceProps = { choice: CourseChoice };
 
@@ -57,30 +53,11 @@ function DecisionChip({ runnerId }: { runnerId: string }): ReactNode {
 }
 
 export function CourseChoiceBody({ choice }: ChoiceProps): ReactElement {
-  const { isLargeText } = useLayout();
   if (choice.isPickingPartner) return <PartnerPicker choice={choice} />;
   return (
     <View className="grow gap-2">
       <SelectedPartners choice={choice} />
-      <View
-        className="-m-[3px] grow flex-row flex-wrap content-stretch"
-        style={
-          isLargeText
-            ? undefined
-            : { maxHeight: Math.ceil(choice.courses.length / 2) * MAX_COURSE_ROW_HEIGHT }
-        }
-      >
-        {choice.courses.map((course) => (
-          <View key={course.id} className={`p-[3px] ${isLargeText ? "w-full" : "w-1/2"}`}>
-            <CourseOption
-              course={course}
-              isFinished={choice.finishedCourseIds.has(course.id)}
-              isDense={choice.courses.length > MAX_SPACIOUS_COURSE_COUNT}
-              onPress={() => choice.chooseCourse(course.id)}
-            />
-          </View>
-        ))}
-      </View>
+      <CourseGrid choice={choice} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { TONES } from "../common/tones";
+import { useLayout } from "../common/useLayout";
 import { useBoardClock, useBoardView } from "./boardContext";
 
 const STATUSES = {
@@ -34,7 +35,9 @@ type SessionStatusProps = {
 
 export function SessionStatus({ isCountStale, children }: SessionStatusProps): ReactElement {
   const { t } = useTranslation("timing");
-  const status = useSessionStartBlock() ?? (isCountStale ? "staleCount" : "live");
+  const { isTablet } = useLayout();
+  // A tablet shows the stale count warning above its run lists.
+  const status = useSessionStartBlock() ?? (isCountStale && !isTablet ? "staleCount" : "live");
   const { fillClassName, color } = TONES[STATUSES[status].tone];
   return (
     <View

@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../common/Icon";
-import { Stat } from "../common/Stat";
+import { useLayout } from "../common/useLayout";
 import { useBoardClock, useBoardView } from "./boardContext";
+import { SummaryStat } from "./SummaryStat";
 
 const STRIP_CLASS_NAME =
   "flex-row items-center gap-2 rounded-card border border-border bg-surface px-3.5";
+const ROW_CLASS_NAME = "flex-row justify-between gap-2";
 
 type SummaryStripProps = {
   isCountStale: boolean;
@@ -19,21 +21,42 @@ type SummaryStripProps = {
 
 export function SummaryStrip({ isCountStale, onPress }: SummaryStripProps): ReactElement {
   const { t } = useTranslation("timing");
+  const { isLargeText } = useLayout();
   const activeRuns = useBoardView((view) => view.activeRuns);
   const readyCount = useBoardView((view) => view.readyRunnerCount);
   const overCount = useBoardClock((now) => selectOverThresholdRuns(activeRuns, now).length);
   const outCount = activeRuns.length;
 
-  const stats = (
-    <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
-      <SessionClock />
-      <Stat value={isCountStale ? `${outCount}?` : `${outCount}`} label={t("summary.out")} />
-      <Stat value={`${readyCount}`} label={t("summary.here")} />
-      <Stat
-        value={`${overCount}`}
-        label={t("summary.overThreshold")}
-        color={overCount > 0 ? "danger" : "foreground"}
-      />
+  const sessionClock = <SessionClock />;
+  const outStat = (
+    <SummaryStat value={isCountStale ? `${outCount}?` : `${outCount}`} label={t("summary.out")} />
+  );
+  const readyStat = <SummaryStat value={`${readyCount}`} label={t("summary.here")} />;
+  const overStat = (
+    <SummaryStat
+      value={`${overCount}`}
+      label={t("summary.overThreshold")}
+      isAlert={overCount > 0}
+    />
+  );
+  // Neither arrangement wraps, so a longer figure never moves the tiles.
+  const stats = isLargeText ? (
+    <View className="flex-1">
+      <View className={ROW_CLASS_NAME}>
+        {sessionClock}
+        {outStat}
+      </View>
+      <View className={ROW_CLASS_NAME}>
+        {readyStat}
+        {overStat}
+      </View>
+    </View>
+  ) : (
+    <View className={`flex-1 ${ROW_CLASS_NAME}`}>
+      {sessionClock}
+      {outStat}
+      {readyStat}
+      {overStat}
     </View>
   );
   if (!onPress) return <View className={`${STRIP_CLASS_NAME} py-2.5`}>{stats}</View>;
@@ -60,10 +83,10 @@ function SessionClock(): ReactElement {
     return isCountdown ? Math.max(0, (event.sessionLimitSec ?? 0) - elapsedSec) : elapsedSec;
   });
   return (
-    <Stat
+    <SummaryStat
       value={formatDuration(durationSec)}
       label={t(isCountdown ? "summary.remaining" : "summary.elapsed")}
-      color={isCountdown && durationSec === 0 ? "danger" : "foreground"}
+      isAlert={isCountdown && durationSec === 0}
     />
   );
 }

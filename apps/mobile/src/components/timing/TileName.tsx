@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text, type TextColor, type TextSize } from "../common/Text";
 
-const MAX_FULL_SIZE_LENGTH = 8;
+const MAX_FULL_SIZE_LENGTH = 7;
 
 type TileNameProps = { name: string; color: TextColor; isMuted: boolean; isSpacious: boolean };
 
@@ -21,7 +21,7 @@ export function TileName({ name, color, isMuted, isSpacious }: TileNameProps): R
     numberOfLines: 1,
   } as const;
   const suffixIndex = name.lastIndexOf(" ");
-  if (suffixIndex === -1 || name.length <= MAX_FULL_SIZE_LENGTH) {
+  if (suffixIndex === -1) {
     return (
       <Text {...textProps} className="flex-1">
         {name}
@@ -29,7 +29,7 @@ export function TileName({ name, color, isMuted, isSpacious }: TileNameProps): R
     );
   }
   return (
-    <View className="flex-1 flex-row gap-0.5">
+    <View className="flex-1 flex-row gap-[3px]">
       <Text {...textProps} className="shrink">
         {name.slice(0, suffixIndex)}
       </Text>

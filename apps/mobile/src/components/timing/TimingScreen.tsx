@@ -1,4 +1,3 @@
-import { getMissingRequirements } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
@@ -8,7 +7,6 @@ import { HostEventLoader } from "../events/HostEventLoader";
 import { HostSyncChip } from "../hosting/HostSyncChip";
 import { useHasOfflineHelper } from "../hosting/useHelperStatuses";
 import { ConflictButton } from "./ConflictButton";
-import { IncompleteSetup } from "./IncompleteSetup";
 import { TeacherMenu } from "./TeacherMenu";
 import { TeacherSheets } from "./TeacherSheets";
 import { TeacherStatusRow } from "./TeacherStatusRow";
@@ -24,19 +22,14 @@ export function TimingScreen({ route }: ScreenProps<"Timing">): ReactElement {
 }
 
 function TeacherBoard({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
-  const event = useStore(hostEvent.store, (data) => data.event);
-  const isIncomplete = useStore(
-    hostEvent.store,
-    (data) => data.event.startedAt === null && getMissingRequirements(data).length > 0,
-  );
-  const isCountStale = useHasOfflineHelper(event.id);
+  const eventId = useStore(hostEvent.store, (data) => data.event.id);
+  const isCountStale = useHasOfflineHelper(eventId);
   const { sheet, actions } = useTeacherActions(hostEvent);
-  if (isIncomplete) return <IncompleteSetup event={event} />;
 
   return (
     <TimingBoard
       session={hostEvent}
-      syncChip={<HostSyncChip eventId={event.id} />}
+      syncChip={<HostSyncChip eventId={eventId} />}
       isCountStale={isCountStale}
       teacher={{
         onEditRun: actions.openRunEditor,
