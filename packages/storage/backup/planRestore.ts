@@ -6,11 +6,11 @@ import { type Backup, type BackupEvent, backupEventSchema } from "./backupSchema
 import { replaceIds } from "./replaceIds";
 
 /** `skip`: the content is already stored. `copy`: the id is in use by other content. */
-export type RestoreAction = "add" | "copy" | "skip";
+type RestoreAction = "add" | "copy" | "skip";
 
 export type RestoreItem = { action: RestoreAction; snapshot: EventSnapshot };
 
-export type RestoreTarget = {
+type RestoreTarget = {
   summariesById: ReadonlyMap<string, EventSummary | null>;
   readEvent(eventId: string): Promise<EventSnapshot | null>;
   createId: () => string;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 const WRITE_RETRY_DELAY_MS = 2000;
 
-export type WriteQueueState = { hasWriteError: boolean };
+type WriteQueueState = { hasWriteError: boolean };
 
 /** Must be idempotent: after a rejection it runs again from its start. */
 type Write = () => Promise<void>;

@@ -17,7 +17,7 @@ const shardSchema = z.array(z.tuple([z.string(), z.nullable(eventSummarySchema)]
  * A write that changes a summary removes its shard first and saves it last. After an
  * interruption the shard is therefore missing, and the next start rebuilds it from the configs.
  */
-export type EventIndex = {
+type EventIndex = {
   summariesById: ReadonlyMap<string, EventSummary | null>;
   invalidateShard(eventId: string): Promise<void>;
   saveShard(eventId: string): Promise<void>;

@@ -3,12 +3,12 @@ import type { ValueRepository } from "@waypick/storage";
 
 const MAX_DRIFT_MS = 250;
 
-export type CorrectedClock = {
+type CorrectedClock = {
   /** Integer epoch milliseconds: wall time, with every detected clock change cancelled. */
   getTimeMs: () => number;
 };
 
-export type CorrectedClockOptions = {
+type CorrectedClockOptions = {
   clock: Clock;
   lifecycle: AppLifecycle;
   correctionRepository: ValueRepository<number>;

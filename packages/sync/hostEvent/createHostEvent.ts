@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { HostEvent, HostEventState, HostEventWrite } from "./hostEventTypes";
 
-export type HostEventOptions = {
+type HostEventOptions = {
   storedEvent: StoredEvent;
   deviceId: string;
   getTimeMs: () => number;

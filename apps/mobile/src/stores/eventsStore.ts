@@ -20,7 +20,7 @@ export type EventEntry = {
   hostEvent: HostEvent | null;
 };
 
-export type EventsState = {
+type EventsState = {
   entriesById: ReadonlyMap<string, EventEntry>;
   /** Resolves to the event's one shared instance, or to null when it is deleted or unreadable. */
   openEvent(eventId: string): Promise<HostEvent | null>;
@@ -39,7 +39,7 @@ export type EventsState = {
 
 export type EventsStore = StoreApi<EventsState>;
 
-export type EventsStoreOptions = {
+type EventsStoreOptions = {
   repository: EventRepository;
   deviceId: string;
   createId: () => string;

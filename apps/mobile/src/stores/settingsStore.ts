@@ -1,7 +1,7 @@
 import { MAX_DEVICE_NAME_LENGTH, type Settings, type ValueRepository } from "@waypick/storage";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-export type SettingsState = Settings & {
+type SettingsState = Settings & {
   updateSettings(changes: Partial<Settings>): Promise<void>;
 };
 
