@@ -51,7 +51,9 @@ export async function createHelperClient(options: HelperClientOptions): Promise<
   }
 
   function leaveEvent(eventId: string): Promise<void> {
-    findSession(eventId)?.close();
+    const session = findSession(eventId);
+    session?.sendLeave();
+    session?.close();
     clearUnreadable(eventId);
     setSessions(getOtherSessions(eventId));
     return repository.remove(eventId);

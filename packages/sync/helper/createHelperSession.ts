@@ -17,6 +17,7 @@ export type ManagedHelperSession = HelperSession & {
   setActive(isActive: boolean): void;
   /** Makes the session active, with a connection that has just joined by code. */
   adoptConnection(connection: JoinedConnection): void;
+  sendLeave(): void;
   close(): void;
 };
 
@@ -86,6 +87,7 @@ export function createHelperSession(
     getTimeMs: () => options.getTimeMs() + joinedEvent.clockOffsetMs,
     getPendingRuns: replica.getPendingRuns,
     reconnect: link.reconnect,
+    sendLeave: link.sendLeave,
 
     async commitRunChanges(changes) {
       if (isClosed) return;

@@ -1,4 +1,4 @@
-import { createSeededRandom } from "@waypick/fakes";
+import { createSeededRandom, TEST_EVENT_ID } from "@waypick/fakes";
 import { startSocketIoStandIn } from "@waypick/fakes/node/socketIoStandIn";
 import { expect, it, onTestFinished, vi } from "vitest";
 
@@ -63,4 +63,14 @@ it("sends dropped and offline taps once the host answers again", async () => {
   await waitForState({ connectionStatus: "online", pendingCount: 0 });
 
   expect(getRuns(host.event)).toEqual([run]);
+});
+
+it("delivers leave before it closes the socket", async () => {
+  const { host, helper, join } = await startDevices();
+  await join();
+
+  await helper.client.leaveEvent(TEST_EVENT_ID);
+
+  const getDevices = () => host.session.store.getState().devicesByEventId[TEST_EVENT_ID];
+  await vi.waitFor(() => expect(getDevices()).toEqual([]), WAIT_OPTIONS);
 });

@@ -18,7 +18,7 @@ export type JoinRefusal =
     };
 
 /**
- * `connecting` lasts until the first attempt ends; later retries stay `offline`.
+ * `connecting` covers the first attempt and a requested one; automatic retries stay `offline`.
  * `invalidToken` is final until the event is joined again by code.
  */
 export type ConnectionStatus =

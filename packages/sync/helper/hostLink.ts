@@ -16,6 +16,8 @@ export type HostLink = {
   /** Enables the link, with a connection that has just joined by code. */
   adoptConnection(connection: JoinedConnection): void;
   sendQueuedUpserts(): void;
+  /** Asks a connected host to forget this device. */
+  sendLeave(): void;
 };
 
 type HostLinkOptions = {
@@ -106,5 +108,6 @@ export function createHostLink(options: HostLinkOptions): HostLink {
       handleJoined(connection);
     },
     sendQueuedUpserts: () => sender?.sendQueuedUpserts(),
+    sendLeave: () => sender?.sendLeave(),
   };
 }

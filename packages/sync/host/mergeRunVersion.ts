@@ -48,7 +48,7 @@ function isEndedByTeacher(run: Run): boolean {
 }
 
 /** Undoing a finish that had superseded another device's finish brings that one back. */
-function applyOwnUndo(record: HostRunRecord, undo: Run, hostId: string): HostRunRecord {
+function applyOwnUndo(record: HostRunRecord, undo: Run): HostRunRecord {
   const { run } = record;
   const otherFinish = record.conflicts
     .filter(isVersionConflict)
@@ -59,7 +59,8 @@ function applyOwnUndo(record: HostRunRecord, undo: Run, hostId: string): HostRun
   const { finishedAt, deviceId } = otherFinish;
   const restoredRecord = {
     ...removeVersionConflict(record, deviceId),
-    run: { ...run, finishedAt, deviceId: hostId, lamport: run.lamport + 1 },
+    run: { ...run, finishedAt, deviceId, lamport: run.lamport + 1 },
+    appliedUpsertLamport: null,
   };
   return addVersionConflict(restoredRecord, undo);
 }
@@ -88,7 +89,7 @@ export function mergeRunVersion(
 
   const isCurrent = isBaseCurrent(record, baseVersion);
   if (isCurrent && storedRun.deviceId === version.deviceId && !isFinish) {
-    return accept(applyOwnUndo(record, version, hostId));
+    return accept(applyOwnUndo(record, version));
   }
   if (isFinish && storedRun.status === "running") {
     if (isCurrent || canReapplyFinish(storedRun, version, hostId)) {

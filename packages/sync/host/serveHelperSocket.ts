@@ -85,6 +85,11 @@ export function serveHelperSocket(
     channel.send("run:ack", ack);
   });
 
+  channel.on("leave", () => {
+    if (state.phase === "joined") void state.event.devices.removeDevice(state.deviceId);
+    else rejectInvalidMessage();
+  });
+
   channel.on("heartbeat", ({ pendingCount }) => {
     if (state.phase === "joined") state.event.devices.recordHeartbeat(state.deviceId, pendingCount);
     else rejectInvalidMessage();

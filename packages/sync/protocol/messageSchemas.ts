@@ -25,6 +25,7 @@ export const helperMessageSchemas = {
   }),
   "run:upsert": runUpsertSchema,
   heartbeat: z.object({ pendingCount: z.int().check(z.nonnegative()) }),
+  leave: z.object({}),
 };
 
 export const hostMessageSchemas = {

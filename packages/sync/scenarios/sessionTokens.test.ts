@@ -91,6 +91,18 @@ describe("removing a device", () => {
   });
 });
 
+it("forgets a helper that leaves while connected, and keeps the code", async () => {
+  const lesson = await startTestLesson();
+  const a = await lesson.addHelper("a");
+  const joinCode = lesson.host.getJoinCode();
+
+  await a.client.leaveEvent(TEST_EVENT_ID);
+  await advanceTime(100);
+
+  const state = lesson.host.session.store.getState();
+  expect(state).toMatchObject({ joinCode, devicesByEventId: { [TEST_EVENT_ID]: [] } });
+});
+
 it("revokes the tokens of a removed event and stops hosting it", async () => {
   const lesson = await startTestLesson();
   const a = await lesson.addHelper("a");
