@@ -38,7 +38,9 @@ export function Sheet({
   return (
     <SheetPortal isModal={sidePanelWidth === undefined}>
       <SheetFrame label={title} onClose={onClose} sidePanelWidth={sidePanelWidth}>
-        <View className="min-h-13 flex-row items-center gap-1 px-4 pb-2">
+        <View
+          className={`min-h-13 flex-row items-center gap-1 px-4 ${subtitle === undefined ? "pb-2" : "pb-4"}`}
+        >
           <View className="flex-1">
             {header ?? (
               <Text role="heading" size="title" weight="bold" numberOfLines={3}>

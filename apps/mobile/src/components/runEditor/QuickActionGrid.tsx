@@ -7,6 +7,9 @@ import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 import type { QuickAction } from "./quickActions";
 
+/** In a narrower window an icon would wrap the label. */
+const MIN_ICON_WINDOW_WIDTH = 385;
+
 type QuickActionGridProps = {
   actions: readonly QuickAction[];
   onPress: (action: QuickAction) => void;
@@ -14,14 +17,14 @@ type QuickActionGridProps = {
 
 export function QuickActionGrid({ actions, onPress }: QuickActionGridProps): ReactElement {
   const { t } = useTranslation("runEditor");
-  const { isLargeText } = useLayout();
+  const { width, isLargeText } = useLayout();
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-3">
       {actions.map((action) => (
         <View key={action.key} className={`grow gap-1 ${isLargeText ? "basis-full" : "basis-2/5"}`}>
           <Button
             variant={action.key === "void" ? "danger" : "secondary"}
-            icon={action.icon}
+            icon={width >= MIN_ICON_WINDOW_WIDTH ? action.icon : undefined}
             label={t(`action.${action.key}.label`)}
             onPress={() => onPress(action)}
           />

@@ -4,7 +4,6 @@ import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "../common/Banner";
@@ -39,7 +38,7 @@ export function RunActionSheet({
   onOpenForm,
   onClose,
 }: RunActionSheetProps): ReactElement {
-  const { t } = useTranslation(["runEditor", "common"]);
+  const { t } = useTranslation("runEditor");
   const data = useStore(hostEvent.store);
   const { getRunnerName, describeRun, describeRefusal } = useRunText(data);
   const { refusal, executeCommand } = useEditorCommand(hostEvent, onClose);
@@ -68,27 +67,25 @@ export function RunActionSheet({
         <>
           {refusal && <Banner tone="danger" message={describeRefusal(refusal)} />}
           <ButtonRow>
-            <Button variant="secondary" label={t("common:actions.cancel")} onPress={onClose} />
+            <Button variant="secondary" label={t("dismiss")} onPress={onClose} />
             <Button icon={Pencil} label={t("openForm")} onPress={onOpenForm} />
           </ButtonRow>
         </>
       }
     >
-      <View className="gap-4 pt-2">
-        {run.correctedAt !== null && (
-          <Banner
-            tone="neutral"
-            icon={History}
-            title={t("original.title")}
-            message={describeOriginalRun()}
-          />
-        )}
-        {scopeField}
-        <QuickActionGrid
-          actions={listQuickActions(run, data.event.status === "running")}
-          onPress={handlePressAction}
+      {run.correctedAt !== null && (
+        <Banner
+          tone="neutral"
+          icon={History}
+          title={t("original.title")}
+          message={describeOriginalRun()}
         />
-      </View>
+      )}
+      {scopeField}
+      <QuickActionGrid
+        actions={listQuickActions(run, data.event.status === "running")}
+        onPress={handlePressAction}
+      />
     </Sheet>
   );
 }
