@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createI18n } from "@waypick/i18n";
 import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
 import { impactAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
@@ -23,6 +24,7 @@ jest.mock("expo-file-system", () => ({
   File: class {
     size = 2;
     text = async () => "{}";
+    delete() {}
   },
 }));
 jest.mock("expo-haptics", () => ({
@@ -103,6 +105,15 @@ describe("filePicker", () => {
     getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///a.json", name: "a.json" }] });
 
     expect(await filePicker.pickFile()).toMatchObject({ fileName: "a.json", byteCount: 2 });
+  });
+
+  it("deletes the cached copy once it is read", async () => {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///a.json", name: "a.json" }] });
+    const deleteFile = jest.spyOn(File.prototype, "delete");
+
+    await (await filePicker.pickFile()).readText();
+
+    expect(deleteFile).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -9,6 +9,11 @@ export const filePicker: FilePicker = {
     const asset = result.assets?.[0];
     if (asset === undefined) return null;
     const file = new File(asset.uri);
-    return { fileName: asset.name, byteCount: file.size, readText: () => file.text() };
+    return {
+      fileName: asset.name,
+      byteCount: file.size,
+      // The cached copy of a backup holds runners' names.
+      readText: () => file.text().finally(() => file.delete()),
+    };
   },
 };
