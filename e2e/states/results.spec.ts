@@ -45,11 +45,20 @@ test("final results with ties, absences and marked runs", async ({ openApp, capt
   await captureState(page, "results-help");
 });
 
-const LESSONS = {
-  provisional: createLiveLesson,
-  longest: (now: number) =>
-    generateEventData({ seed: 2, now, runnerCount: 200, runCount: 2000, hasLongestTexts: true }),
-};
+/** The threshold of the second course is lowered, so that it is flagged as too hard. */
+function createLongestLesson(now: number) {
+  const lesson = generateEventData({
+    seed: 2,
+    now,
+    runnerCount: 200,
+    runCount: 2000,
+    hasLongestTexts: true,
+  });
+  lesson.courses[1].thresholdSec = 3600;
+  return lesson;
+}
+
+const LESSONS = { provisional: createLiveLesson, longest: createLongestLesson };
 
 for (const [lessonName, createLesson] of Object.entries(LESSONS)) {
   test(`every tab of the ${lessonName} lesson`, async ({ openApp, captureState }) => {

@@ -32,8 +32,12 @@ describe("truncateText", () => {
     expect(truncateText("Riverside", 30, 10)).toBe("Rive…");
   });
 
+  it("keeps fewer capitals than lower-case letters", () => {
+    expect(truncateText("RIVERSIDE", 30, 10)).toBe("RIV…");
+  });
+
   it("does not split a surrogate pair", () => {
-    expect(truncateText("🌲🌲🌲🌲", 18, 10)).toBe("🌲🌲…");
+    expect(truncateText("🌲🌲🌲🌲", 30, 10)).toBe("🌲🌲…");
   });
 });
 

@@ -24,7 +24,7 @@ export type ChoiceDistributionChart = { width: number; height: number; bars: Dis
 type Span = { outcome: RunOutcome; offset: number; length: number };
 
 const SEGMENT_GAP = 2;
-const COLUMN_PLOT_HEIGHT = 160;
+const DEFAULT_PLOT_HEIGHT = 160;
 const MAX_COLUMN_WIDTH = 64;
 
 function stackOutcomes({ outcomeCounts }: CourseResult, lengthPerAttempt: number): Span[] {
@@ -51,11 +51,12 @@ function getBadgeWidth(label: string, fontSize: number): number {
 function layOutColumns(
   courseResults: readonly CourseResult[],
   { width, fontSize }: ChartSize,
+  plotHeight: number,
 ): ChoiceDistributionChart {
   const slotWidth = width / courseResults.length;
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, slotWidth * 0.78);
-  const lengthPerAttempt = COLUMN_PLOT_HEIGHT / getMaxAttemptCount(courseResults);
-  const baseY = fontSize * 1.5 + COLUMN_PLOT_HEIGHT;
+  const lengthPerAttempt = plotHeight / getMaxAttemptCount(courseResults);
+  const baseY = fontSize * 1.5 + plotHeight;
   const badgeY = baseY + fontSize / 2;
   const badgeHeight = fontSize * 2;
 
@@ -120,10 +121,13 @@ function layOutRows(
 export function buildChoiceDistributionChart(
   courseResults: readonly CourseResult[],
   size: ChartSize,
+  plotHeight = DEFAULT_PLOT_HEIGHT,
 ): ChoiceDistributionChart {
   const slotWidth = size.width / courseResults.length;
   const doLabelsFit = courseResults.every(
     ({ course }) => getBadgeWidth(course.label, size.fontSize) < slotWidth,
   );
-  return doLabelsFit ? layOutColumns(courseResults, size) : layOutRows(courseResults, size);
+  return doLabelsFit
+    ? layOutColumns(courseResults, size, plotHeight)
+    : layOutRows(courseResults, size);
 }

@@ -35,7 +35,7 @@ export function buildPointsByRunnerChart(
 
   const gap = fontSize * 0.7;
   const barX = nameWidth + gap;
-  const maxBarWidth = width - barX - gap - estimateTextWidth(String(maxPoints), fontSize);
+  const maxBarWidth = width - barX - 1.5 * gap - estimateTextWidth(String(maxPoints), fontSize);
   const rowHeight = Math.round(fontSize * 2.3);
   const barHeight = fontSize * 1.3;
   const position = { y: getBaselineY(rowHeight / 2, fontSize), anchor: "start" } as const;

@@ -7,16 +7,17 @@ import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 
 const MAX_HIGHLIGHTED_RANK = 3;
-const DIAMETER = 32;
+const TEXT_HEIGHT = 22;
+const PADDING = 5;
 
 export function RankBadge({ result }: { result: RunnerResult }): ReactElement {
   const { rank, totalPoints } = result;
-  const diameter = DIAMETER * useLayout().fontScale;
+  const diameter = TEXT_HEIGHT * useLayout().fontScale + 2 * PADDING;
   const isHighlighted = rank !== null && rank <= MAX_HIGHLIGHTED_RANK && totalPoints > 0;
   return (
     <View
       className={`items-center justify-center rounded-full ${isHighlighted ? "bg-accent-bright" : "bg-transparent"}`}
-      style={{ width: diameter, height: diameter }}
+      style={{ minWidth: diameter, height: diameter }}
     >
       <Text weight="semibold" color={isHighlighted ? "onAccent" : "foreground"}>
         {rank ?? MISSING_FIGURE}

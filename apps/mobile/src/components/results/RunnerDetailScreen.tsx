@@ -34,11 +34,11 @@ function RunnerDetail({ hostEvent, runnerId }: RunnerDetailProps): ReactElement 
 
   const { runner, rank, totalPoints } = result;
   const subtitleParts = [
-    runner.group,
     rank === null
       ? t(`common:attendance.${runner.attendance}`)
       : t("detail.rank", { rank, runnerCount: results.presentRunnerCount }),
-    t("common:pointCount", { count: totalPoints }),
+    runner.attendance !== "absent" && t("common:pointCount", { count: totalPoints }),
+    runner.group,
   ];
 
   return (
@@ -48,12 +48,12 @@ function RunnerDetail({ hostEvent, runnerId }: RunnerDetailProps): ReactElement 
         subtitle={subtitleParts.filter(Boolean).join(" · ")}
         help={help}
       />
-      <ScrollView contentContainerClassName="w-full max-w-[720px] gap-2.5 self-center px-4 pb-2">
+      <ScrollView contentContainerClassName="w-full max-w-[720px] gap-2.5 self-center px-4 pt-1 pb-2">
         <ProvisionalBanner activeRunCount={results.activeRunCount} />
         <RunnerCards hostEvent={hostEvent} results={results} result={result} />
       </ScrollView>
       <ScreenFooter>
-        <RunnerActions hostEvent={hostEvent} runnerId={runnerId} />
+        <RunnerActions hostEvent={hostEvent} runner={runner} />
       </ScreenFooter>
     </Screen>
   );

@@ -7,12 +7,17 @@ import type { ResultsTabProps } from "../resultsTabProps";
 import { ChoiceDistributionCard } from "./ChoiceDistributionCard";
 import { PointsByRunnerList } from "./PointsByRunnerList";
 
+const TWO_PANE_PLOT_HEIGHT_RATIO = 0.52;
+
 export function ChartsTab({ hostEvent, results }: ResultsTabProps): ReactElement {
-  const { isTwoPane } = useLayout();
+  const { isTwoPane, height } = useLayout();
   const overview = (
     <View className="gap-2.5 pb-2.5">
       <ResultsNotices hostEvent={hostEvent} activeRunCount={results.activeRunCount} />
-      <ChoiceDistributionCard courseResults={results.courseResults} />
+      <ChoiceDistributionCard
+        courseResults={results.courseResults}
+        plotHeight={isTwoPane ? height * TWO_PANE_PLOT_HEIGHT_RATIO : undefined}
+      />
     </View>
   );
 
@@ -22,7 +27,7 @@ export function ChartsTab({ hostEvent, results }: ResultsTabProps): ReactElement
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">
-        <ScrollView tabIndex={0} contentContainerClassName="pl-4">
+        <ScrollView tabIndex={0} contentContainerClassName="pt-1 pl-4">
           {overview}
         </ScrollView>
       </View>

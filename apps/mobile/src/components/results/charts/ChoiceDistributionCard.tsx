@@ -13,15 +13,16 @@ import { OutcomeLegend } from "./OutcomeLegend";
 import { OUTCOME_COLORS } from "./outcomeColors";
 import { useChartSize } from "./useChartSize";
 
-type ChoiceDistributionCardProps = { courseResults: readonly CourseResult[] };
+type ChoiceDistributionCardProps = { courseResults: readonly CourseResult[]; plotHeight?: number };
 
 export function ChoiceDistributionCard({
   courseResults,
+  plotHeight,
 }: ChoiceDistributionCardProps): ReactElement {
   const { t } = useTranslation("results");
   const colors = useThemeColors();
   const { size, onLayout } = useChartSize();
-  const chart = buildChoiceDistributionChart(courseResults, size);
+  const chart = buildChoiceDistributionChart(courseResults, size, plotHeight);
   const textEquivalent = courseResults
     .map(({ course, outcomeCounts }) =>
       t("charts.distributionLabel", { label: course.label, ...outcomeCounts }),

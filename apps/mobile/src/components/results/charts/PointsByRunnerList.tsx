@@ -57,7 +57,7 @@ export function PointsByRunnerList({
       data={chart.rows}
       initialNumToRender={20}
       keyExtractor={({ runnerResult }) => runnerResult.runnerId}
-      contentContainerClassName="px-4 pb-3"
+      contentContainerClassName="px-4 pt-1 pb-3"
       ListHeaderComponent={
         <View onLayout={onLayout}>
           {header}

@@ -12,7 +12,7 @@ export function CoursesTab({ hostEvent, results }: ResultsTabProps): ReactElemen
   const { width, fontScale } = useLayout();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="gap-2.5 px-4 pb-3">
+    <ScrollView tabIndex={0} contentContainerClassName="gap-2.5 px-4 pt-1 pb-3">
       <ResultsNotices hostEvent={hostEvent} activeRunCount={results.activeRunCount} />
       <View className="-m-[5px] flex-row flex-wrap">
         {results.courseResults.map((result) => (

@@ -1,3 +1,4 @@
+import type { Runner } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import FileText from "lucide-react-native/icons/file-text";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,9 +11,9 @@ import { ExportErrorBanner } from "../../export/ExportErrorBanner";
 import { useShareRunnerReport } from "../../export/useShareRunnerReport";
 import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
 
-type RunnerActionsProps = { hostEvent: HostEvent; runnerId: string };
+type RunnerActionsProps = { hostEvent: HostEvent; runner: Runner };
 
-export function RunnerActions({ hostEvent, runnerId }: RunnerActionsProps): ReactElement {
+export function RunnerActions({ hostEvent, runner }: RunnerActionsProps): ReactElement {
   const { t } = useTranslation("results");
   const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
   const { status, shareRunnerReport } = useShareRunnerReport(hostEvent);
@@ -24,14 +25,15 @@ export function RunnerActions({ hostEvent, runnerId }: RunnerActionsProps): Reac
           variant="secondary"
           icon={Plus}
           label={t("detail.addRun")}
-          onPress={() => setEditorTarget({ runnerId })}
+          isDisabled={runner.attendance === "absent"}
+          onPress={() => setEditorTarget({ runnerId: runner.id })}
         />
         <Button
           variant="secondary"
           icon={FileText}
           label={t("detail.report")}
           isBusy={status === "working"}
-          onPress={() => shareRunnerReport(runnerId)}
+          onPress={() => shareRunnerReport(runner.id)}
         />
       </ButtonRow>
       <RunEditorSheet

@@ -2,6 +2,7 @@ import type { HostEvent } from "@waypick/sync";
 import { type ReactElement, useState } from "react";
 
 import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
+import { AbsentCard } from "./AbsentCard";
 import { ChoicesCard } from "./ChoicesCard";
 import { GradeCard } from "./GradeCard";
 import { PointsByCourseCard } from "./PointsByCourseCard";
@@ -17,11 +18,17 @@ export function RunnerCards({
 }: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
   const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
   const openEditor = (runId: string): void => setEditorTarget({ runId });
-  const { scoredRuns, unscoredRuns } = result;
+  const { runner, scoredRuns, unscoredRuns } = result;
   return (
     <>
-      <GradeCard results={results} result={result} />
-      <ChoicesCard results={results} result={result} />
+      {runner.attendance === "absent" ? (
+        <AbsentCard eventId={runner.eventId} />
+      ) : (
+        <>
+          <GradeCard results={results} result={result} />
+          <ChoicesCard results={results} result={result} />
+        </>
+      )}
       {scoredRuns.length > 0 && <ScoredRunsCard result={result} onFix={openEditor} />}
       {unscoredRuns.length > 0 && (
         <UnscoredRunsCard unscoredRuns={unscoredRuns} onFix={openEditor} />

@@ -18,7 +18,7 @@ export function RunnerPane({
   const { isLargeText } = useLayout();
   const { displayName, group } = result.runner;
   return (
-    <View className={`gap-2.5 pr-4 pb-3 ${isLargeText ? "w-1/2" : "w-104"}`}>
+    <View className={`gap-2.5 pt-1 pr-4 pb-3 ${isLargeText ? "w-1/2" : "w-[35%]"}`}>
       <View className="min-h-11 flex-row items-center gap-2.5">
         <RankBadge result={result} />
         <Text role="heading" size="figure" weight="semibold" numberOfLines={2} className="flex-1">
@@ -33,7 +33,7 @@ export function RunnerPane({
       <ScrollView contentContainerClassName="gap-2.5">
         <RunnerCards hostEvent={hostEvent} results={results} result={result} />
       </ScrollView>
-      <RunnerActions hostEvent={hostEvent} runnerId={result.runnerId} />
+      <RunnerActions hostEvent={hostEvent} runner={result.runner} />
     </View>
   );
 }

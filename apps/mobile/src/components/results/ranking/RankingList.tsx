@@ -4,6 +4,7 @@ import { FlatList, Pressable, View } from "react-native";
 
 import { Chip } from "../../common/Chip";
 import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
 import { CardListItem } from "../CardListItem";
 import { RankBadge } from "../RankBadge";
 import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
@@ -15,33 +16,38 @@ const RankingListRow = memo(function RankingListRow({
   onSelect,
 }: RankingRowProps): ReactElement {
   const { t } = useTranslation("results");
-  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
-  const hasFigures = attendanceLabel === null || result.scoredRuns.length > 0;
+  const { figures, attendanceLabel, hasFigures, accessibilityLabel } = useRankingRowText(result);
+  const { isLargeText } = useLayout();
+  const summary = hasFigures && (
+    <Text size="small" color="secondary">
+      {t("ranking.summary", figures)}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-expanded={isSelected || undefined}
       onPress={() => onSelect(result.runnerId)}
-      className={`min-h-14.5 flex-row items-center gap-2.5 py-2 pr-3.5 pl-2.5 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
+      className={`min-h-14.5 justify-center py-2 pr-3.5 pl-2.5 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
     >
-      <RankBadge result={result} />
-      <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
-          {result.runner.displayName}
-        </Text>
-        {hasFigures && (
-          <Text size="small" color="secondary">
-            {t("ranking.summary", figures)}
+      <View className="flex-row items-center gap-2.5">
+        <RankBadge result={result} />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {result.runner.displayName}
           </Text>
+          {!isLargeText && summary}
+        </View>
+        {attendanceLabel === null ? (
+          <Text size="title" weight="bold">
+            {figures.grade}
+          </Text>
+        ) : (
+          <Chip label={attendanceLabel} />
         )}
       </View>
-      {attendanceLabel === null ? (
-        <Text size="title" weight="bold">
-          {figures.grade}
-        </Text>
-      ) : (
-        <Chip label={attendanceLabel} />
-      )}
+      {isLargeText && summary}
     </Pressable>
   );
 });

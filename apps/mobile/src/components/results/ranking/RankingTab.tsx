@@ -39,7 +39,7 @@ export function RankingTab({ hostEvent, results }: ResultsTabProps): ReactElemen
           selectedRunnerId={paneResult?.runnerId ?? null}
           onSelect={selectRunner}
           header={
-            <View className="gap-2.5 pb-2.5">
+            <View className="gap-2.5 pt-1 pb-2.5">
               <ResultsNotices hostEvent={hostEvent} activeRunCount={results.activeRunCount} />
               <RankingToolbar view={view} />
             </View>

@@ -13,10 +13,10 @@ import { useRankingRowText } from "./useRankingRowText";
 
 const COLUMNS = [
   { name: "rank", className: "w-12 items-start" },
-  { name: "runner", className: "flex-[2]" },
-  { name: "choices", className: "flex-[3]" },
+  { name: "runner", className: "flex-[4]" },
+  { name: "choices", className: "flex-[5]" },
   { name: "points", className: "w-14 items-end" },
-  { name: "time", className: "w-16 items-end" },
+  { name: "time", className: "w-18 items-end" },
   { name: "index", className: "w-14 items-end" },
   { name: "grade", className: "w-16 items-end" },
 ] as const;
@@ -36,8 +36,7 @@ const RankingTableRow = memo(function RankingTableRow({
   isSelected,
   onSelect,
 }: RankingRowProps): ReactElement {
-  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
-  const hasFigures = attendanceLabel === null || result.scoredRuns.length > 0;
+  const { figures, attendanceLabel, hasFigures, accessibilityLabel } = useRankingRowText(result);
   const cells: Record<ColumnName, ReactNode> = {
     rank: <RankBadge result={result} />,
     runner: (
@@ -67,6 +66,7 @@ const RankingTableRow = memo(function RankingTableRow({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-expanded={isSelected || undefined}
       onPress={() => onSelect(result.runnerId)}
       className={`mx-2 min-h-12.5 flex-row items-center gap-2 border-border border-b px-2 py-1 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
     >

@@ -8,6 +8,8 @@ type RankingRowText = {
   figures: { points: number; time: string; index: string; grade: string };
   /** "Absent" or "Excused"; null for a present runner. */
   attendanceLabel: string | null;
+  /** False for an absent or excused runner with no run, whose zeros would mislead. */
+  hasFigures: boolean;
   accessibilityLabel: string;
 };
 
@@ -25,8 +27,14 @@ export function useRankingRowText(result: RunnerResult): RankingRowText {
 
   if (rank === null) {
     const attendanceLabel = t(`common:attendance.${runner.attendance}`);
-    return { figures, attendanceLabel, accessibilityLabel: `${name}, ${attendanceLabel}` };
+    const hasFigures = result.scoredRuns.length > 0;
+    return {
+      figures,
+      attendanceLabel,
+      hasFigures,
+      accessibilityLabel: `${name}, ${attendanceLabel}`,
+    };
   }
   const accessibilityLabel = t("ranking.rowLabel", { name, rank, ...figures });
-  return { figures, attendanceLabel: null, accessibilityLabel };
+  return { figures, attendanceLabel: null, hasFigures: true, accessibilityLabel };
 }
