@@ -34,6 +34,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let closeConnection: (() => void) | null = null;
+  let joinedConnection: JoinedConnection | null = null;
   let sender: UpsertSender | null = null;
 
   function disconnect(): void {
@@ -41,6 +42,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     sender?.stop();
     closeConnection?.();
     sender = null;
+    joinedConnection = null;
     closeConnection = null;
   }
 
@@ -67,6 +69,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     const { channel, config, hostId, hostAddress, sessionToken, clockOffsetMs } = connection;
     const newSender = startUpsertSender(channel, replica, () => handleEnd({ reason: "timeout" }));
     sender = newSender;
+    joinedConnection = connection;
     closeConnection = connection.close;
     retryDelayMs = MIN_RETRY_DELAY_MS;
     connection.setEndListener(handleEnd);
@@ -74,7 +77,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     // socket.io-client still delivers the messages that it had decoded before it was closed.
     function ifCurrent<TPayload>(listener: (payload: TPayload) => void): typeof listener {
       return (payload) => {
-        if (sender === newSender) listener(payload);
+        if (joinedConnection === connection) listener(payload);
       };
     }
     channel.on("run:ack", ifCurrent(newSender.handleAck));
@@ -108,6 +111,11 @@ export function createHostLink(options: HostLinkOptions): HostLink {
       handleJoined(connection);
     },
     sendQueuedUpserts: () => sender?.sendQueuedUpserts(),
-    sendLeave: () => sender?.sendLeave(),
+    sendLeave() {
+      if (!joinedConnection) return;
+      joinedConnection.leave();
+      closeConnection = null;
+      disconnect();
+    },
   };
 }

@@ -6,6 +6,7 @@ import type { ConnectSocket } from "./connectSocketIo";
 import type { HostAddress, JoinRefusal } from "./helperTypes";
 
 const JOIN_TIMEOUT_MS = 5000;
+const LEAVE_TIMEOUT_MS = 1000;
 
 export type HelperIdentity = {
   deviceId: string;
@@ -22,6 +23,8 @@ export type JoinedConnection = HostMessages["joined"] & {
   channel: HelperChannel;
   /** Sets the listener that runs once when the connection ends, unless `close` ended it. */
   setEndListener(listener: (refusal: JoinRefusal) => void): void;
+  /** Asks the host to forget this device. The connection then closes by itself. */
+  leave(): void;
   close(): void;
 };
 
@@ -40,7 +43,7 @@ export function joinHost(
 ): () => void {
   const socket = connectSocket(hostAddress);
   const channel = createHelperChannel(socket, () => end({ reason: "invalidMessage" }));
-  const timer = setTimeout(() => end({ reason: "timeout" }), JOIN_TIMEOUT_MS);
+  let timer = setTimeout(() => end({ reason: "timeout" }), JOIN_TIMEOUT_MS);
   const samples: TimeSample[] = [];
   let isJoined = false;
   let onEnd: JoinRequest["onRefused"] | null = onRefused;
@@ -58,6 +61,13 @@ export function joinHost(
     listener(refusal);
   }
 
+  // The host closes first, because socket.io drops an event that arrives with the disconnection.
+  function leave(): void {
+    channel.send("leave", {});
+    onEnd = () => {};
+    timer = setTimeout(close, LEAVE_TIMEOUT_MS);
+  }
+
   function requestTime(): void {
     channel.send("time:request", { sentAt: getTimeMs() });
   }
@@ -71,7 +81,16 @@ export function joinHost(
       const setEndListener: JoinedConnection["setEndListener"] = (listener) => {
         onEnd = listener;
       };
-      onJoined({ ...joined, hostId, hostAddress, clockOffsetMs, channel, setEndListener, close });
+      onJoined({
+        ...joined,
+        hostId,
+        hostAddress,
+        clockOffsetMs,
+        channel,
+        setEndListener,
+        leave,
+        close,
+      });
     });
     channel.send("join", {
       code: "code" in credentials ? credentials.code : null,

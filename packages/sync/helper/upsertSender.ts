@@ -10,7 +10,6 @@ const MAX_UNACKNOWLEDGED_COUNT = 32;
 export type UpsertSender = {
   sendQueuedUpserts(): void;
   handleAck(ack: HostMessages["run:ack"]): void;
-  sendLeave(): void;
   stop(): void;
 };
 
@@ -60,7 +59,6 @@ export function startUpsertSender(
       replica.applyAck(ack);
       sendQueuedUpserts();
     },
-    sendLeave: () => channel.send("leave", {}),
     stop() {
       isStopped = true;
       clearInterval(heartbeatTimer);

@@ -21,7 +21,6 @@ export function ConflictBanner({ hostEvent }: { hostEvent: HostEvent }): ReactNo
   return (
     <Pressable
       role="button"
-      aria-label={t("count", { count })}
       onPress={() => navigation.navigate("Conflicts", { eventId })}
       className="min-h-11 flex-row items-center gap-3 rounded-button bg-warning-fill px-3 py-2 active:opacity-70"
     >
