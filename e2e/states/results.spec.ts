@@ -20,7 +20,7 @@ test("final results with ties, absences and marked runs", async ({ openApp, capt
 
   await getRankingRow(page, "Noah Cohen").click();
   await captureState(page, "results-detail-late");
-  await pressButton(page, "Strategic index");
+  await pressButton(page, /^[\d.]+ index$/);
   await captureState(page, "results-arithmetic");
   await pressButton(page, "Close");
   await returnToRanking(page);

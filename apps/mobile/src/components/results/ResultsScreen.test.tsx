@@ -219,7 +219,7 @@ describe("Runner detail", () => {
 
   it.each([
     ["grade", /^Grade 20.0/, "230 ÷ 230 × 20 = 20.0"],
-    ["index", /^Strategic index/, "230 ÷ (1115 s ÷ 60) × 2/3 = 8.25"],
+    ["index", /^index$/, "230 ÷ (1115 s ÷ 60) × 2/3 = 8.25"],
     ["penalty", /−10 over time/, "100 − 1 × 10 = 90"],
   ])("shows the arithmetic of the %s", async (_figure, buttonName, expectedFormula) => {
     await openRunnerDetail("Noah Cohen");
@@ -251,7 +251,7 @@ describe("Runner detail", () => {
     await openRunnerDetail("Hugo Lambert");
 
     expect(screen.getByText("Absent: no grade")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /^Strategic index/ })).toBeNull();
+    expect(screen.queryByRole("button", { name: /^index$/ })).toBeNull();
   });
 
   it("opens the editor for a missed run", async () => {

@@ -25,13 +25,15 @@ export function GradeCard({ results, result }: RunnerCardProps): ReactElement {
   const textContext = useTextContext();
   const [explainedFigure, setExplainedFigure] = useState<"grade" | "index" | null>(null);
   const grade = formatGrade(result.grade, textContext.decimalSeparator);
+  const formula = describeGradeFormula(result, results, textContext);
   const index = formatIndex(result.strategicIndex, textContext.decimalSeparator);
 
   return (
     <Card className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-2 px-4 pt-2.5 pb-3.5">
       <Pressable
         role="button"
-        aria-label={t("detail.gradeLabel", { grade, gradeMax: results.gradeMax })}
+        aria-label={`${t("explanation.grade")} ${grade} / ${results.gradeMax}, ${formula}`}
+        accessibilityHint={t("explanation.hint")}
         onPress={() => setExplainedFigure("grade")}
         className="max-w-full active:opacity-60"
       >
@@ -40,14 +42,14 @@ export function GradeCard({ results, result }: RunnerCardProps): ReactElement {
           <Text size="heading" color="secondary">{` / ${results.gradeMax}`}</Text>
         </Text>
         <Text size="small" color="secondary" className={LINK_CLASS_NAME}>
-          {describeGradeFormula(result, results, textContext)}
+          {formula}
         </Text>
       </Pressable>
 
       <View className="max-w-full flex-row flex-wrap gap-x-5">
         <Pressable
           role="button"
-          aria-label={t("detail.indexLabel", { index })}
+          accessibilityHint={t("explanation.hint")}
           onPress={() => setExplainedFigure("index")}
           className="min-w-11 active:opacity-60"
         >

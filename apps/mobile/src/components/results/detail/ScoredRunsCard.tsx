@@ -54,7 +54,7 @@ export function ScoredRunsCard({ result, onFix }: ScoredRunsCardProps): ReactEle
         >
           <Pressable
             role="button"
-            accessibilityHint={t("run.hint")}
+            accessibilityHint={t("explanation.hint")}
             onPress={() => setExplainedRunId(scoredRun.run.id)}
             className="min-h-13 flex-1 flex-row items-center gap-2 py-1.5 active:opacity-60"
           >
