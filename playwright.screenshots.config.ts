@@ -4,11 +4,16 @@ import { PHONE, TABLET } from "./e2e/support/device";
 import type { ProjectOptions } from "./e2e/support/fixtures";
 import baseConfig from "./playwright.config";
 
-const VIEWPORTS = {
-  "small-phone": { width: 360, height: 740 },
-  phone: PHONE,
-  "tablet-portrait": { width: TABLET.height, height: TABLET.width },
-  tablet: TABLET,
+const FLAT_SCREEN_INSETS = { top: 24, bottom: 20 };
+
+const DEVICES = {
+  "small-phone": { viewport: { width: 360, height: 740 }, insets: FLAT_SCREEN_INSETS },
+  phone: { viewport: PHONE },
+  "tablet-portrait": {
+    viewport: { width: TABLET.height, height: TABLET.width },
+    insets: FLAT_SCREEN_INSETS,
+  },
+  tablet: { viewport: TABLET, insets: FLAT_SCREEN_INSETS },
 };
 
 export default defineConfig<ProjectOptions>({
@@ -16,10 +21,10 @@ export default defineConfig<ProjectOptions>({
   testDir: "e2e/states",
   use: { ...baseConfig.use, screenshotDirectory: ".output/screenshots" },
   projects: [
-    ...Object.entries(VIEWPORTS).flatMap(([name, viewport]) =>
+    ...Object.entries(DEVICES).flatMap(([name, device]) =>
       (["light", "dark"] as const).map((colorScheme) => ({
         name: `${name}-${colorScheme}`,
-        use: { viewport, colorScheme },
+        use: { ...device, colorScheme },
       })),
     ),
     { name: "phone-large-text", use: { viewport: PHONE, fontScale: 2 } },

@@ -1,11 +1,12 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
-import { type DeviceOptions, loadPreview } from "./device";
+import { type DeviceOptions, loadPreview, PHONE_INSETS, type SafeAreaInsets } from "./device";
 import { type PreviewServer, startPreviewServer } from "./previewServer";
 
 export type ProjectOptions = {
   fontScale: number;
+  insets: SafeAreaInsets;
   /** Where `captureState` writes. When null it runs the accessibility audit instead. */
   screenshotDirectory: string | null;
 };
@@ -32,6 +33,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 export const test = base.extend<TestFixtures, { previewServer: PreviewServer }>({
   fontScale: [1, { option: true }],
+  insets: [PHONE_INSETS, { option: true }],
   screenshotDirectory: [null, { option: true }],
 
   previewServer: [
@@ -44,19 +46,19 @@ export const test = base.extend<TestFixtures, { previewServer: PreviewServer }>(
     { scope: "worker" },
   ],
 
-  openApp: async ({ page, previewServer, fontScale }, use) => {
+  openApp: async ({ page, previewServer, fontScale, insets }, use) => {
     await use(async (options) => {
-      await loadPreview(page, previewServer, { fontScale, ...options });
+      await loadPreview(page, previewServer, { fontScale, insets, ...options });
       return page;
     });
   },
 
-  openDevice: async ({ browser, previewServer, fontScale }, use) => {
+  openDevice: async ({ browser, previewServer, fontScale, insets }, use) => {
     const pages: Page[] = [];
     await use(async (options) => {
       const page = await browser.newPage();
       pages.push(page);
-      await loadPreview(page, previewServer, { fontScale, ...options });
+      await loadPreview(page, previewServer, { fontScale, insets, ...options });
       return page;
     });
     await Promise.all(pages.map((page) => page.close()));
