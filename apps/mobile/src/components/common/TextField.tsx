@@ -1,10 +1,10 @@
-import { type ReactElement, type Ref, useContext, useRef, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { useThemeColors, useThemeScheme } from "../../theme/ThemeProvider";
-import { FocusedFieldContext } from "./FormScrollView";
 import { SectionLabel } from "./SectionLabel";
 import { Text } from "./Text";
+import { useFieldFocus } from "./useFieldFocus";
 
 type TextFieldProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   ref?: Ref<TextInput>;
@@ -34,9 +34,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const scheme = useThemeScheme();
-  const setFocusedField = useContext(FocusedFieldContext);
-  const fieldRef = useRef<View>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const { fieldRef, isFocused, setIsFocused } = useFieldFocus();
 
   // In a sheet, `value` arrives one commit after the keystroke, and the native input would
   // revert and move its cursor in between. `text` holds the keystroke until `value` changes.
@@ -58,13 +56,9 @@ export function TextField({
             setInput({ value, text });
             onChangeText(text);
           }}
-          onFocus={() => {
-            setIsFocused(true);
-            setFocusedField(fieldRef.current);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
-            setFocusedField(null);
             onBlur?.();
           }}
           keyboardAppearance={scheme}

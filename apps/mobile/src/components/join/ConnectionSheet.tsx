@@ -8,6 +8,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { useLayout } from "../common/useLayout";
 import { HelperSyncChip } from "./HelperSyncChip";
 import { ReconnectForm } from "./ReconnectForm";
 import { SharePendingRunsButton } from "./SharePendingRunsButton";
@@ -17,6 +18,7 @@ type ConnectionSheetProps = { session: HelperSession; onClose: () => void; onLea
 export function ConnectionSheet({ session, onClose, onLeave }: ConnectionSheetProps): ReactElement {
   const { t } = useTranslation(["join", "common"]);
   const navigation = useRootNavigation();
+  const { isLargeText } = useLayout();
   const status = useStore(session.store, (state) => state.connectionStatus);
   const pendingCount = useStore(session.store, (state) => state.pendingCount);
 
@@ -29,7 +31,7 @@ export function ConnectionSheet({ session, onClose, onLeave }: ConnectionSheetPr
   return (
     <Sheet
       title={t("connection.title")}
-      headerActions={<HelperSyncChip session={session} />}
+      headerActions={!isLargeText && <HelperSyncChip session={session} />}
       onClose={onClose}
       footer={<Button variant="secondary" label={t("common:actions.close")} onPress={onClose} />}
     >

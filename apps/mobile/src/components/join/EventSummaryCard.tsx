@@ -43,7 +43,7 @@ export function EventSummaryCard({ session, runnerCount }: EventSummaryCardProps
             <View
               key={id}
               accessible
-              className="min-w-[50%] max-w-full flex-row items-center gap-2 pr-2"
+              className="min-w-[50%] max-w-full flex-row flex-wrap items-center gap-x-2 pr-2"
             >
               <CourseBadge label={label} />
               <Text size="small" color="secondary">

@@ -3,7 +3,7 @@ import type { HelperSession } from "@waypick/sync";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { FlatList, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
 import { type ScreenProps, useRootNavigation } from "../../routes";
@@ -30,16 +30,17 @@ export function HelperSummaryScreen({ route }: ScreenProps<"HelperSummary">): Re
 function HelperSummary({ session }: { session: HelperSession }): ReactElement {
   const { t, i18n } = useTranslation(["join", "common"]);
   const navigation = useRootNavigation();
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, isTwoPane, isLargeText } = useLayout();
   const event = useStore(session.store, (state) => state.event);
   const { runners, selection, selectedCount, setSelection, onToggleRunner, saveSelection } =
     useRunnerSelection(session);
   const isSelectionEmpty = selection !== null && selectedCount === 0;
   const columnCount = (isTablet ? 3 : 2) - (isLargeText ? 1 : 0);
 
+  const summaryCard = <EventSummaryCard session={session} runnerCount={runners.length} />;
   const listHeader = (
     <View className="gap-3 px-1 pb-2">
-      <EventSummaryCard session={session} runnerCount={runners.length} />
+      {!isTwoPane && summaryCard}
       <View className="pt-2">
         <Text role="heading" size="heading" weight="semibold">
           {t("summary.selectionTitle")}
@@ -61,24 +62,34 @@ function HelperSummary({ session }: { session: HelperSession }): ReactElement {
         subtitle={`${formatCalendarDate(event.date, i18n)} · ${t(`common:activity.${event.activity}`)}`}
         help={t("summary.help", { returnObjects: true })}
       />
-      <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={columnCount}
-        numColumns={columnCount}
-        data={runners}
-        extraData={selection}
-        contentContainerClassName="w-full max-w-[720px] self-center px-3 pb-2"
-        ListHeaderComponent={listHeader}
-        renderItem={({ item: runner }) => (
-          <View className="p-1" style={{ width: `${100 / columnCount}%` }}>
-            <RunnerCheckbox
-              runner={runner}
-              isSelected={selection?.has(runner.id) ?? true}
-              onToggle={onToggleRunner}
-            />
+      <View
+        className={`flex-1 flex-row ${isTwoPane ? "w-full max-w-[1180px] self-center pl-6 pr-2" : ""}`}
+      >
+        {isTwoPane && (
+          <View className="w-2/5">
+            <ScrollView tabIndex={0}>{summaryCard}</ScrollView>
           </View>
         )}
-      />
+        <FlatList
+          className="flex-1"
+          // FlatList cannot change numColumns while it is mounted.
+          key={columnCount}
+          numColumns={columnCount}
+          data={runners}
+          extraData={selection}
+          contentContainerClassName="w-full max-w-[720px] self-center px-3 pb-2"
+          ListHeaderComponent={listHeader}
+          renderItem={({ item: runner }) => (
+            <View className="p-1" style={{ width: `${100 / columnCount}%` }}>
+              <RunnerCheckbox
+                runner={runner}
+                isSelected={selection?.has(runner.id) ?? true}
+                onToggle={onToggleRunner}
+              />
+            </View>
+          )}
+        />
+      </View>
       <ScreenFooter>
         <Button
           icon={isSelectionEmpty ? undefined : Timer}

@@ -56,6 +56,7 @@ function HelperTiming({ session }: { session: HelperSession }): ReactElement {
             <Button
               variant="secondary"
               isCompact
+              className="min-w-32 self-end"
               label={t("connection.options")}
               onPress={openConnectionSheet}
             />

@@ -1,12 +1,12 @@
 import { extractJoinCode, JOIN_CODE_LENGTH } from "@waypick/sync";
-import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { useThemeScheme } from "../../theme/ThemeProvider";
-import { FocusedFieldContext } from "../common/FormScrollView";
 import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
+import { useFieldFocus } from "../common/useFieldFocus";
 
 const DIGIT_INDEXES = Array.from({ length: JOIN_CODE_LENGTH }, (_, index) => index);
 
@@ -35,9 +35,7 @@ export function JoinCodeField({
 }: JoinCodeFieldProps): ReactElement {
   const { t } = useTranslation("join");
   const scheme = useThemeScheme();
-  const setFocusedField = useContext(FocusedFieldContext);
-  const fieldRef = useRef<View>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const { fieldRef, isFocused, setIsFocused, scrollIntoView } = useFieldFocus();
 
   function getBorderClassName(index: number): string {
     if (isInvalid || error) return "border-2 border-danger";
@@ -51,11 +49,11 @@ export function JoinCodeField({
       collapsable={false}
       className="gap-2"
       onLayout={() => {
-        if (banner) setFocusedField(fieldRef.current);
+        if (banner) scrollIntoView();
       }}
     >
       <SectionLabel>{t("code.label")}</SectionLabel>
-      <View>
+      <View className="max-w-96">
         <View aria-hidden className="flex-row gap-2.5">
           {DIGIT_INDEXES.map((index) => (
             <View
@@ -72,14 +70,8 @@ export function JoinCodeField({
           aria-label={t("code.label")}
           value={value}
           onChangeText={(text) => onChangeText(extractJoinCode(text))}
-          onFocus={() => {
-            setIsFocused(true);
-            setFocusedField(fieldRef.current);
-          }}
-          onBlur={() => {
-            setIsFocused(false);
-            setFocusedField(null);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           returnKeyType="go"
           autoComplete="off"
