@@ -25,7 +25,7 @@ export type StoredJoinedEvent = {
   saveRunRecords(records: readonly HelperRunRecord[]): Promise<void>;
 };
 
-export type JoinedEventRepository = {
+type JoinedEventRepository = {
   loadAll(): Promise<{ storedEvents: StoredJoinedEvent[]; unreadableEventIds: string[] }>;
   /** Returns at once, with no runs. The event is in storage after its first `saveJoinedEvent`. */
   create(joinedEvent: JoinedEvent): StoredJoinedEvent;

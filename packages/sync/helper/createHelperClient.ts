@@ -7,7 +7,7 @@ import { createHelperSession, type ManagedHelperSession } from "./createHelperSe
 import type { HelperClient, HelperClientState } from "./helperTypes";
 import { type HelperIdentity, type JoinedConnection, joinHost } from "./joinHost";
 
-export type HelperClientOptions = StorageContext &
+type HelperClientOptions = StorageContext &
   HelperIdentity & { random: RandomSource; lifecycle: AppLifecycle };
 
 type ClientState = Pick<HelperClientState, "unreadableEventIds"> & {

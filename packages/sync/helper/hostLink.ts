@@ -9,7 +9,7 @@ const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 2000;
 
 /** Keeps one joined event connected to its host for as long as the link is enabled. */
-export type HostLink = {
+type HostLink = {
   setEnabled(isEnabled: boolean): void;
   /** Does nothing while the link is disabled. */
   reconnect(): void;

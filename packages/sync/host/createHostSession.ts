@@ -17,7 +17,7 @@ import { createPromiseCache } from "./promiseCache";
 import type { ServedEvent } from "./servedEvent";
 import { serveHelperSocket } from "./serveHelperSocket";
 
-export type HostSessionOptions = StorageContext & {
+type HostSessionOptions = StorageContext & {
   /** The `deviceId` of the teacher's device. */
   hostId: string;
   getTimeMs: () => number;

@@ -4,7 +4,7 @@ const BLOCK_DURATION_MS = 60_000;
 type AddressState = { failureCount: number; blockedUntil: number };
 
 /** Counts wrong codes by remote address, because a client chooses its own `deviceId`. */
-export type JoinThrottle = {
+type JoinThrottle = {
   /** Returns 0 when `address` is not blocked. */
   getRetryInSec(address: string): number;
   recordFailure(address: string): void;

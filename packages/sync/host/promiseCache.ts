@@ -1,5 +1,5 @@
 /** Shares one load per key. A load that fails or finds nothing is forgotten, and so is retried. */
-export type PromiseCache<TValue> = {
+type PromiseCache<TValue> = {
   get(key: string): Promise<TValue>;
   /** Forgets `key`, and returns its load if there was one. */
   remove(key: string): Promise<TValue> | undefined;

@@ -1,9 +1,4 @@
-import {
-  areOutcomesEquivalent,
-  type Run,
-  type RunConflict,
-  type VersionConflict,
-} from "@waypick/domain";
+import type { Run, RunConflict, VersionConflict } from "@waypick/domain";
 import { type HostRunRecord, MAX_RUN_CONFLICT_COUNT } from "@waypick/storage";
 
 export function isVersionConflict(conflict: RunConflict): conflict is VersionConflict {
@@ -33,8 +28,8 @@ export function addVersionConflict(record: HostRunRecord, version: Run): HostRun
       `version.status of run ${version.id} is "abandoned", which no helper supersedes`,
     );
   }
-  // An equivalent finish is kept, and is not listed: it matters if the stored finish is undone.
-  if (status !== "finished" && areOutcomesEquivalent(record.run, version)) {
+  // An equivalent ending is kept, and is not listed: it matters if the stored ending is undone.
+  if (status === "running" && record.run.status === "running") {
     return removeVersionConflict(record, deviceId);
   }
   return addConflict(record, { kind: "supersededVersion", deviceId, status, finishedAt });

@@ -23,7 +23,7 @@ export const LOOPBACK_SERVERS = [
 ];
 
 /** A stock socket.io-client socket that records what it receives. */
-export type RawClient = {
+type RawClient = {
   socket: Socket;
   receivedNames: string[];
   waitForMessage(name: string): Promise<unknown>;

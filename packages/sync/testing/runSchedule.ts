@@ -22,7 +22,7 @@ export const MAX_LATENCY_MS = 30;
 
 const CORRECTIONS = { courseId: COURSE_IDS[1], outcome: "running", runSec: 1 } as const;
 
-export type LoggedChange = RunChange & {
+type LoggedChange = RunChange & {
   /** The host time at which the change was really made. */
   madeAt: number;
   /** Whether its write finished, which is when the user is told that it counts. */

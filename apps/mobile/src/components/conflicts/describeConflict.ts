@@ -10,7 +10,7 @@ import type { UseTranslationResponse } from "react-i18next";
 
 type Translate = UseTranslationResponse<"conflicts", undefined>["t"];
 
-export type ConflictText = { question: string } & Record<ConflictAnswer, string>;
+type ConflictText = { question: string } & Record<ConflictAnswer, string>;
 
 type TextContext = {
   t: Translate;
