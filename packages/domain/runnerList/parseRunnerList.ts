@@ -5,12 +5,12 @@ import { stripListMarker } from "./listMarkers";
 import { readTable, type Table } from "./readTable";
 
 export type RunnerRow = Pick<Runner, "displayName" | "group">;
-export type SkipReason = "title" | "header" | "incompleteName" | "noName" | "total";
+type SkipReason = "title" | "header" | "incompleteName" | "noName" | "total";
 export type SkippedRow = { text: string; reason: SkipReason };
-export type ListColumn = { header: string | null; samples: string[] };
+type ListColumn = { header: string | null; samples: string[] };
 
 /** A likely misreading that the preview explains. The rows are returned regardless. */
-export type ListWarning = "commaSeparated" | "extraCells";
+type ListWarning = "commaSeparated" | "extraCells";
 
 export type RunnerList = {
   rows: RunnerRow[];

@@ -10,7 +10,7 @@ export type Paste = {
   edits: RowEdits;
 };
 
-export type PasteBlocker = "noRows" | "unconfirmedColumns" | "tooManyRows" | "tooLongRows";
+type PasteBlocker = "noRows" | "unconfirmedColumns" | "tooManyRows" | "tooLongRows";
 
 /** `blocker` is why the rows cannot be added yet, or null when they can. */
 export type PasteReview = RowReview & { blocker: PasteBlocker | null };

@@ -3,7 +3,7 @@ import { MAX_GROUP_LENGTH, MAX_RUNNER_COUNT, MAX_RUNNER_NAME_LENGTH } from "../r
 import type { RunnerRow } from "./parseRunnerList";
 import { foldText } from "./text";
 
-export type RowFlag = "nameTooLong" | "groupTooLong" | "alreadyListed" | "duplicate";
+type RowFlag = "nameTooLong" | "groupTooLong" | "alreadyListed" | "duplicate";
 
 /** `key` depends on the row's content, so that it survives typing on other lines. */
 export type ReviewedRow = RunnerRow & { key: string; flag: RowFlag | null };

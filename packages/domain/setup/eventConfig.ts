@@ -4,7 +4,7 @@ import { selectListed } from "../common";
 import { DEFAULT_GRADE_MAX, type EventConfig } from "../event";
 
 /** `today` is the device's calendar date; see `getCalendarDate`. */
-export type CreationContext = { now: number; today: string; createId: () => string };
+type CreationContext = { now: number; today: string; createId: () => string };
 
 export type MissingRequirement = "runners" | "courses";
 

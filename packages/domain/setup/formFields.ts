@@ -3,7 +3,7 @@ import type * as z from "zod/mini";
 import { createRefusal, createSuccess, type Result } from "../common";
 import { normalizeText } from "../runnerList/text";
 
-export type FieldError = "required" | "tooLong" | "invalid" | "duplicate";
+type FieldError = "required" | "tooLong" | "invalid" | "duplicate";
 export type FormErrors<TValues> = Partial<Record<keyof TValues, FieldError>>;
 export type FormResult<TValues> = Result<TValues, FormErrors<TValues>>;
 export type FieldResult<TValue> = Result<TValue, FieldError>;

@@ -3,7 +3,7 @@ export * from "./courseForm";
 export * from "./draftLists";
 export * from "./eventConfig";
 export * from "./eventForm";
-export type { FieldError, FormErrors, FormResult } from "./formFields";
+export type { FormErrors, FormResult } from "./formFields";
 export * from "./parseDuration";
 export * from "./runnerForm";
 export * from "./runReferences";

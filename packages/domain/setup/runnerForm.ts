@@ -3,7 +3,7 @@ import { runnerSchema } from "../runner";
 import type { RunnerRow } from "../runnerList";
 import { combineFields, type FormResult, parseIntegerField, parseTextField } from "./formFields";
 
-export type RunnerForm = Record<keyof RunnerRow, string>;
+type RunnerForm = Record<keyof RunnerRow, string>;
 
 export function parseRunnerForm(form: RunnerForm): FormResult<RunnerRow> {
   const group = parseTextField(form.group, runnerSchema.shape.group);

@@ -17,14 +17,14 @@ import { createStore, type StoreApi, useStore } from "zustand";
 
 export type SetupTab = "Runners" | "Courses" | "Scoring";
 
-export type SetupSheet =
+type SetupSheet =
   | { type: "details" }
   | { type: "pendingPaste" }
   | { type: "rescoring"; runCount: number }
   | { type: "refusal"; reason: ConfigRefusal["reason"]; name: string; isAtSave: boolean };
 
 /** The runner list and paste box as they were before the change that `message` describes. */
-export type RunnerUndo = { message: string; runners: readonly RunnerDraft[]; paste: Paste };
+type RunnerUndo = { message: string; runners: readonly RunnerDraft[]; paste: Paste };
 
 export type SetupState = {
   /** The event as it is now: runs keep arriving while setup is open. */
@@ -49,7 +49,7 @@ export type SetupState = {
   setSheet(sheet: SetupSheet | null): void;
 };
 
-export type SetupStore = StoreApi<SetupState>;
+type SetupStore = StoreApi<SetupState>;
 
 export function createSetupStore(getData: () => EventData): SetupStore {
   const initialDraft = createSetupDraft(getData());

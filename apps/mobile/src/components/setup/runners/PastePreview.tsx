@@ -41,7 +41,7 @@ export function PastePreview({ paste, review, onChooseColumns }: PastePreviewPro
       <PasteNotices paste={paste} review={review} onEdit={setEditedRow} onRemove={removeRows} />
       {!isOnlyHeaderSkipped && skippedRows.length > 0 && <SkippedRowList rows={skippedRows} />}
       <Card>
-        <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between py-1.5 pl-4">
+        <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between py-2.5 pl-4">
           <View className="max-w-full">
             <Text role="heading" aria-live="polite" weight="semibold">
               {t("paste.found", { count: review.rows.length })}
