@@ -36,7 +36,7 @@ test("a live lesson", async ({ openApp, captureState }) => {
   await captureState(page, "timing-choice");
   await pressButton(page, "Run with…");
   await captureState(page, "timing-choice-partners");
-  await pressButton(page, "Run with Sami Virtanen");
+  await pressButton(page, "Run with Sami");
   await captureState(page, "timing-choice-team");
   await pressButton(page, "Cancel");
 

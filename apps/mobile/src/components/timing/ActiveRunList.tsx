@@ -2,17 +2,14 @@ import { type BoardRun, formatDuration, getOverThresholdSec, isLate } from "@way
 import Pencil from "lucide-react-native/icons/pencil";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useBoardClock, useBoardView } from "./boardContext";
-import { RunListCard } from "./RunListCard";
+import { PressOverlay } from "./PressOverlay";
+import { type EditRunProps, RunListCard } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
-
-const ROW_CLASS_NAME = "min-h-11 flex-row items-center gap-2.5 border-border border-b py-0.5";
-
-type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
 
 export function ActiveRunList({ onEditRun }: EditRunProps): ReactElement {
   const { t } = useTranslation("timing");
@@ -39,23 +36,20 @@ const ActiveRunRow = memo(function ActiveRunRow({
   const { t } = useTranslation("timing");
   const event = useBoardView((view) => view.event);
   const isRunLate = useBoardClock((now) => isLate(event, now));
-  const content = (
-    <>
+  return (
+    <View className="min-h-11 flex-row items-center gap-2.5 border-border border-b py-0.5">
       <RunRowTitle runner={runner} course={course} note={isRunLate ? t("tile.status.late") : ""} />
       <DueClock run={run} course={course} />
-    </>
-  );
-  if (!onEditRun) return <View className={ROW_CLASS_NAME}>{content}</View>;
-  return (
-    <Pressable
-      role="button"
-      aria-label={t("activeRuns.editLabel", { name: runner.displayName, course: course.label })}
-      onPress={() => onEditRun(run.id)}
-      className={`${ROW_CLASS_NAME} active:opacity-60`}
-    >
-      {content}
-      <Icon glyph={Pencil} size={16} color="secondary" />
-    </Pressable>
+      {onEditRun && (
+        <>
+          <Icon glyph={Pencil} size={16} color="secondary" />
+          <PressOverlay
+            label={t("activeRuns.editLabel", { name: runner.displayName, course: course.label })}
+            onPress={() => onEditRun(run.id)}
+          />
+        </>
+      )}
+    </View>
   );
 });
 

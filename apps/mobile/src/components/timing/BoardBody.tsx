@@ -6,23 +6,22 @@ import { ActionRow } from "./ActionRow";
 import { PhoneSummary, TabletSummary } from "./BoardPanes";
 import { useBoardView } from "./boardContext";
 import { getBoardLayout } from "./boardLayout";
+import type { RunListsProps } from "./RunLists";
 import { RunnerGrid } from "./RunnerGrid";
+import { useHasSidePanel } from "./useHasSidePanel";
 
-type BoardBodyProps = {
-  isCountStale: boolean;
-  onEditRun: ((runId: string) => void) | undefined;
-  statusRow: ReactNode;
-};
+type BoardBodyProps = RunListsProps & { statusRow: ReactNode };
 
 export function BoardBody({ statusRow, ...paneProps }: BoardBodyProps): ReactElement {
-  const { width, height, fontScale, isTablet } = useLayout();
+  const { width, height, fontScale } = useLayout();
+  const hasSidePanel = useHasSidePanel();
   const runnerCount = useBoardView((view) => view.runners.length);
   const { padding, sidePanelWidth, grid } = useMemo(
-    () => getBoardLayout({ width, height, fontScale, isTablet }, runnerCount),
-    [width, height, fontScale, isTablet, runnerCount],
+    () => getBoardLayout({ width, height, fontScale, hasSidePanel }, runnerCount),
+    [width, height, fontScale, hasSidePanel, runnerCount],
   );
 
-  if (!isTablet) {
+  if (!hasSidePanel) {
     return (
       <View className="flex-1 gap-2 pb-2" style={{ paddingHorizontal: padding }}>
         <PhoneSummary {...paneProps} />

@@ -8,18 +8,13 @@ import { useLayout } from "../common/useLayout";
 import { useBoard, useBoardUi } from "./boardContext";
 import { CourseChoicePanel } from "./CourseChoicePanel";
 import { CourseChoiceSheet } from "./CourseChoiceSheet";
-import { RunLists } from "./RunLists";
+import { RunLists, type RunListsProps } from "./RunLists";
 import { SummaryStrip } from "./SummaryStrip";
 
 const RUN_LISTS_HEIGHT_RATIO = 0.66;
 
-type PaneProps = {
-  isCountStale: boolean;
-  onEditRun: ((runId: string) => void) | undefined;
-};
-
 /** The tablet's side panel, above the action row. */
-export function TabletSummary(props: PaneProps): ReactElement {
+export function TabletSummary(props: RunListsProps): ReactElement {
   const decidingRunnerId = useBoardUi((state) => state.decidingRunnerId);
   return (
     <>
@@ -37,7 +32,7 @@ export function TabletSummary(props: PaneProps): ReactElement {
 }
 
 /** The phone's summary strip, and the sheets that stand in for the side panel. */
-export function PhoneSummary(props: PaneProps): ReactElement {
+export function PhoneSummary(props: RunListsProps): ReactElement {
   const decidingRunnerId = useBoardUi((state) => state.decidingRunnerId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

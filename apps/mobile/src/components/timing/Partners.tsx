@@ -22,7 +22,7 @@ export function SelectedPartners({ choice }: { choice: CourseChoice }): ReactNod
         <Pressable
           key={partner.id}
           role="button"
-          aria-label={t("choice.removePartnerLabel", { name: partner.displayName })}
+          aria-label={t("choice.removePartnerLabel", { name: shortNamesById.get(partner.id) })}
           onPress={() => choice.removePartner(partner.id)}
           className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-accent-soft pr-2.5 pl-3 active:opacity-70"
         >
@@ -46,7 +46,9 @@ export function PartnerPicker({ choice }: { choice: CourseChoice }): ReactElemen
           <Button
             variant="secondary"
             label={shortNamesById.get(runner.id) ?? runner.displayName}
-            accessibilityLabel={t("choice.addPartnerLabel", { name: runner.displayName })}
+            accessibilityLabel={t("choice.addPartnerLabel", {
+              name: shortNamesById.get(runner.id),
+            })}
             onPress={() => choice.addPartner(runner.id)}
           />
         </View>

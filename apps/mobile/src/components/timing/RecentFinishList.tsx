@@ -13,10 +13,8 @@ import { View } from "react-native";
 
 import { Button } from "../common/Button";
 import { useBoardView } from "./boardContext";
-import { RunListCard } from "./RunListCard";
+import { type EditRunProps, RunListCard } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
-
-type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
 
 export function RecentFinishList({ onEditRun }: EditRunProps): ReactElement {
   const { t } = useTranslation("timing");

@@ -5,6 +5,9 @@ import { FlatList, type ListRenderItem, View } from "react-native";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 
+/** `onEditRun` is undefined on a helper's device. */
+export type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
+
 type RunListCardProps = {
   title: string;
   caption?: string;

@@ -6,11 +6,9 @@ import { View } from "react-native";
 import { Banner } from "../common/Banner";
 import { ActiveRunList } from "./ActiveRunList";
 import { RecentFinishList } from "./RecentFinishList";
+import type { EditRunProps } from "./RunListCard";
 
-type RunListsProps = {
-  isCountStale: boolean;
-  onEditRun: ((runId: string) => void) | undefined;
-};
+export type RunListsProps = EditRunProps & { isCountStale: boolean };
 
 export const RunLists = memo(function RunLists({
   isCountStale,

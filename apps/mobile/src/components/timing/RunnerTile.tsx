@@ -1,11 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useBoard, useBoardClock, useBoardUi, useBoardView } from "./boardContext";
 import { getActivePartnerNames } from "./boardView";
+import { PressOverlay } from "./PressOverlay";
 import { DecisionClock } from "./TileClocks";
 import { TileName } from "./TileName";
 import { TileRunDetails } from "./TileRunDetails";
@@ -45,27 +46,31 @@ export const RunnerTile = memo(function RunnerTile({
   const hasWarningIcon = !isSpacious && (status === "overThreshold" || status === "late");
   const hasDecisionClock = isSpacious && (status === "ready" || status === "deciding");
   return (
-    <Pressable
-      role="button"
-      aria-label={partnerNames ? t("tile.labelWithPartners", { label, partnerNames }) : label}
-      onPress={() => pressRunner(runnerId)}
-      className={`flex-1 justify-between overflow-hidden border active:opacity-70 ${isSpacious ? "rounded-card px-2.5 py-2.5" : "rounded-tile px-1.5 pt-1 pb-1.5"} ${style.className}`}
-    >
-      <View className="flex-row items-center">
-        <TileName
-          name={shortName}
-          color={style.color}
-          isMuted={runner.attendance !== "present"}
-          isSpacious={isSpacious}
-        />
-        {hasWarningIcon && <Icon glyph={style.icon} size={14} color={style.color} />}
+    <>
+      <View
+        aria-hidden
+        className={`flex-1 justify-between overflow-hidden border ${isSpacious ? "rounded-card px-2.5 py-2.5" : "rounded-tile px-1.5 pt-1 pb-1.5"} ${style.className}`}
+      >
+        <View className="flex-row items-center">
+          <TileName
+            name={shortName}
+            color={style.color}
+            isMuted={runner.attendance !== "present"}
+            isSpacious={isSpacious}
+          />
+          {hasWarningIcon && <Icon glyph={style.icon} size={14} color={style.color} />}
+        </View>
+        {run && course && <TileRunDetails {...{ run, course, partnerNames, status, isSpacious }} />}
+        {hasDecisionClock && decisionStartAt !== null && (
+          <DecisionClock decisionStartAt={decisionStartAt} />
+        )}
+        {(isSpacious || !run) && <TileStatusLine status={status} />}
       </View>
-      {run && course && <TileRunDetails {...{ run, course, partnerNames, status, isSpacious }} />}
-      {hasDecisionClock && decisionStartAt !== null && (
-        <DecisionClock decisionStartAt={decisionStartAt} />
-      )}
-      {(isSpacious || !run) && <TileStatusLine status={status} />}
-    </Pressable>
+      <PressOverlay
+        label={partnerNames ? t("tile.labelWithPartners", { label, partnerNames }) : label}
+        onPress={() => pressRunner(runnerId)}
+      />
+    </>
   );
 });
 

@@ -2,15 +2,14 @@ import { formatDuration, getElapsedSec, selectOverThresholdRuns } from "@waypick
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
 import { useLayout } from "../common/useLayout";
 import { useBoardClock, useBoardView } from "./boardContext";
+import { PressOverlay } from "./PressOverlay";
 import { SummaryStat } from "./SummaryStat";
 
-const STRIP_CLASS_NAME =
-  "flex-row items-center gap-2 rounded-card border border-border bg-surface px-3.5";
 const ROW_CLASS_NAME = "flex-row justify-between gap-2";
 
 type SummaryStripProps = {
@@ -59,17 +58,21 @@ export function SummaryStrip({ isCountStale, onPress }: SummaryStripProps): Reac
       {overStat}
     </View>
   );
-  if (!onPress) return <View className={`${STRIP_CLASS_NAME} py-2.5`}>{stats}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={t("summary.label", { outCount, readyCount, overCount })}
-      onPress={onPress}
-      className={`${STRIP_CLASS_NAME} py-1 active:opacity-70`}
+    <View
+      className={`flex-row items-center gap-2 rounded-card border border-border bg-surface px-3.5 ${onPress ? "py-1" : "py-2.5"}`}
     >
       {stats}
-      <Icon glyph={ChevronRight} />
-    </Pressable>
+      {onPress && (
+        <>
+          <Icon glyph={ChevronRight} />
+          <PressOverlay
+            label={t("summary.label", { outCount, readyCount, overCount })}
+            onPress={onPress}
+          />
+        </>
+      )}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   createFaultyStorage,
   createLiveLesson,
@@ -49,6 +49,7 @@ describe("starting a run", () => {
   it.each([
     ["phone", PHONE],
     ["tablet", TABLET],
+    ["phone in landscape", { width: 844, height: 390 }],
   ])("takes the runner and then the course on a %s", async (_device, size) => {
     await openBoard(buildLesson(), { size });
 
@@ -228,8 +229,9 @@ describe("the session", () => {
 
     await pressButton("More actions");
     await pressButton(/Restart decision clocks/);
+    await pressButton("Ana, ready");
 
-    expect(within(getTile("Ana")).getByText("0:00")).toBeOnTheScreen();
+    expect(screen.getByText("Deciding 0:00")).toBeOnTheScreen();
   });
 
   it("starts a latecomer's decision clock on arrival", async () => {
@@ -239,8 +241,9 @@ describe("the session", () => {
     await pressButton("Mia, absent");
     await pressButton("Arrived");
     await advanceClock(platform, 7000);
+    await pressButton("Mia, ready");
 
-    expect(getTile("Mia")).toHaveTextContent("Mia0:07Ready");
+    expect(screen.getByText("Deciding 0:07")).toBeOnTheScreen();
   });
 });
 

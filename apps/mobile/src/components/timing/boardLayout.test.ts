@@ -1,7 +1,7 @@
 import { getBoardLayout } from "./boardLayout";
 
-const phone = { width: 390, height: 844, fontScale: 1, isTablet: false };
-const tablet = { width: 1180, height: 820, fontScale: 1, isTablet: true };
+const phone = { width: 390, height: 844, fontScale: 1, hasSidePanel: false };
+const tablet = { width: 1180, height: 820, fontScale: 1, hasSidePanel: true };
 
 describe("getBoardLayout", () => {
   it.each([

@@ -26,7 +26,7 @@ export type GridLayout = {
 
 export type BoardLayout = { padding: number; sidePanelWidth: number; grid: GridLayout };
 
-type Viewport = { width: number; height: number; fontScale: number; isTablet: boolean };
+type Viewport = { width: number; height: number; fontScale: number; hasSidePanel: boolean };
 
 type Size = { width: number; height: number };
 
@@ -64,15 +64,15 @@ function fitGrid(area: Size, gap: number, runnerCount: number, fontScale: number
 
 /** Depends on nothing that changes during a session, so tiles never move or resize. */
 export function getBoardLayout(viewport: Viewport, runnerCount: number): BoardLayout {
-  const { width, height, isTablet } = viewport;
+  const { width, height, hasSidePanel } = viewport;
   const fontScale = Math.max(1, viewport.fontScale);
-  const device = isTablet ? "tablet" : "phone";
-  const padding = isTablet ? 16 : 10;
-  const gap = isTablet ? 8 : 6;
+  const device = hasSidePanel ? "tablet" : "phone";
+  const padding = hasSidePanel ? 16 : 10;
+  const gap = hasSidePanel ? 8 : 6;
   const panelWidth = (width > height ? 356 : 316) * Math.min(fontScale, 1.3);
-  const sidePanelWidth = isTablet ? Math.round(panelWidth) : 0;
+  const sidePanelWidth = hasSidePanel ? Math.round(panelWidth) : 0;
   const area = {
-    width: width - sidePanelWidth - padding * (isTablet ? 3 : 2),
+    width: width - sidePanelWidth - padding * (hasSidePanel ? 3 : 2),
     height: height - CHROME_HEIGHTS[device],
   };
   if (runnerCount <= MAX_UNSCROLLED_RUNNER_COUNT) {
@@ -90,7 +90,7 @@ export function getBoardLayout(viewport: Viewport, runnerCount: number): BoardLa
       gap,
       minRowHeight: rowHeight,
       maxRowHeight: rowHeight,
-      isSpacious: isTablet,
+      isSpacious: hasSidePanel,
     },
   };
 }
