@@ -1,5 +1,5 @@
 import type { HostEvent } from "@waypick/sync";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "../../common/Chip";
@@ -16,6 +16,8 @@ export function RunnerPane({
   result,
 }: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
   const { isLargeText } = useLayout();
+  // The cards mount in a second render, so that the ranking's first frame does not wait for them.
+  const shouldRenderCards = useDeferredValue(true, false);
   const { displayName, group } = result.runner;
   return (
     <View className={`gap-2.5 pt-1 pr-4 pb-3 ${isLargeText ? "w-1/2" : "w-[35%]"}`}>
@@ -30,10 +32,16 @@ export function RunnerPane({
           </View>
         )}
       </View>
-      <ScrollView contentContainerClassName="gap-2.5">
-        <RunnerCards hostEvent={hostEvent} results={results} result={result} />
+      <ScrollView key={`cards-${result.runnerId}`} contentContainerClassName="gap-2.5">
+        {shouldRenderCards && (
+          <RunnerCards hostEvent={hostEvent} results={results} result={result} />
+        )}
       </ScrollView>
-      <RunnerActions hostEvent={hostEvent} runner={result.runner} />
+      <RunnerActions
+        key={`actions-${result.runnerId}`}
+        hostEvent={hostEvent}
+        runner={result.runner}
+      />
     </View>
   );
 }

@@ -46,14 +46,7 @@ export function RankingTab({ hostEvent, results }: ResultsTabProps): ReactElemen
           }
         />
       </View>
-      {paneResult && (
-        <RunnerPane
-          key={paneResult.runnerId}
-          hostEvent={hostEvent}
-          results={results}
-          result={paneResult}
-        />
-      )}
+      {paneResult && <RunnerPane hostEvent={hostEvent} results={results} result={paneResult} />}
     </View>
   );
 }
