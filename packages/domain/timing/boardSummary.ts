@@ -5,7 +5,7 @@ import type { Runner } from "../runner";
 import { findActiveRun, isOverThreshold } from "./activeRuns";
 import { getDecisionStartAt } from "./runnerState";
 
-export const RECENT_FINISH_COUNT = 30;
+const RECENT_FINISH_COUNT = 30;
 
 /** A run with the records that it refers to. */
 export type BoardRun = { run: Run; runner: Runner; course: SharedCourse };

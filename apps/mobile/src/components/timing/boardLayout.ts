@@ -24,7 +24,7 @@ export type GridLayout = {
   isSpacious: boolean;
 };
 
-export type BoardLayout = { padding: number; sidePanelWidth: number; grid: GridLayout };
+type BoardLayout = { padding: number; sidePanelWidth: number; grid: GridLayout };
 
 type Viewport = { width: number; height: number; fontScale: number; hasSidePanel: boolean };
 
