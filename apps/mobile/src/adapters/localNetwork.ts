@@ -31,7 +31,9 @@ export function createLocalNetwork(): LocalNetwork {
       const subscription = addNetworkStateListener(() => onChange());
       return () => subscription.remove();
     },
-    checkPermission: () => zeroconf.checkLocalNetworkAccess().catch(() => "unknown"),
+    // The Android manifest declares no local network permission, so there is none to request.
+    checkPermission: () =>
+      zeroconf.checkLocalNetworkAccess({ request: false }).catch(() => "unknown"),
     openSettings: () => Linking.openSettings(),
   };
 }
