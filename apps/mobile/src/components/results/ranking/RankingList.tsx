@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Pressable, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Chip } from "../../common/Chip";
 import { Text } from "../../common/Text";
 import { useLayout } from "../../common/useLayout";
 import { CardListItem } from "../CardListItem";
 import { RankBadge } from "../RankBadge";
+import { RankingRowFrame } from "./RankingRowFrame";
 import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
 import { useRankingRowText } from "./useRankingRowText";
 
@@ -24,12 +25,11 @@ const RankingListRow = memo(function RankingListRow({
     </Text>
   );
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      aria-expanded={isSelected || undefined}
+    <RankingRowFrame
+      label={accessibilityLabel}
+      isSelected={isSelected}
       onPress={() => onSelect(result.runnerId)}
-      className={`min-h-14.5 justify-center py-2 pr-3.5 pl-2.5 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
+      className="min-h-14.5 justify-center py-2 pr-3.5 pl-2.5"
     >
       <View className="flex-row items-center gap-2.5">
         <RankBadge result={result} />
@@ -48,7 +48,7 @@ const RankingListRow = memo(function RankingListRow({
         )}
       </View>
       {isLargeText && summary}
-    </Pressable>
+    </RankingRowFrame>
   );
 });
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Pressable, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Card } from "../../common/Card";
 import { Chip } from "../../common/Chip";
@@ -8,6 +8,7 @@ import { SectionLabel } from "../../common/SectionLabel";
 import { Text } from "../../common/Text";
 import { RankBadge } from "../RankBadge";
 import { ChoiceChips } from "./ChoiceChips";
+import { RankingRowFrame } from "./RankingRowFrame";
 import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
 import { useRankingRowText } from "./useRankingRowText";
 
@@ -63,15 +64,14 @@ const RankingTableRow = memo(function RankingTableRow({
   };
 
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      aria-expanded={isSelected || undefined}
+    <RankingRowFrame
+      label={accessibilityLabel}
+      isSelected={isSelected}
       onPress={() => onSelect(result.runnerId)}
-      className={`mx-2 min-h-12.5 flex-row items-center gap-2 border-border border-b px-2 py-1 active:opacity-60 ${isSelected ? "bg-selected" : "bg-surface"}`}
+      className="mx-2 min-h-12.5 flex-row items-center gap-2 border-border border-b px-2 py-1"
     >
       <Cells renderCell={(name) => cells[name]} />
-    </Pressable>
+    </RankingRowFrame>
   );
 });
 

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { PressOverlay } from "../../timing/PressOverlay";
+
+type RankingRowFrameProps = {
+  /** Replaces `children` for a screen reader, because bare figures do not say what they are. */
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  className: string;
+  children: ReactNode;
+};
+
+export function RankingRowFrame({
+  label,
+  isSelected,
+  onPress,
+  className,
+  children,
+}: RankingRowFrameProps): ReactElement {
+  return (
+    <View className={isSelected ? "bg-selected" : "bg-surface"}>
+      <View aria-hidden className={className}>
+        {children}
+      </View>
+      <PressOverlay label={label} onPress={onPress} />
+    </View>
+  );
+}
