@@ -34,7 +34,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let closeConnection: (() => void) | null = null;
-  let joinedConnection: JoinedConnection | null = null;
+  let leaveConnection: (() => void) | null = null;
   let sender: UpsertSender | null = null;
 
   function disconnect(): void {
@@ -42,7 +42,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     sender?.stop();
     closeConnection?.();
     sender = null;
-    joinedConnection = null;
+    leaveConnection = null;
     closeConnection = null;
   }
 
@@ -69,7 +69,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     const { channel, config, hostId, hostAddress, sessionToken, clockOffsetMs } = connection;
     const newSender = startUpsertSender(channel, replica, () => handleEnd({ reason: "timeout" }));
     sender = newSender;
-    joinedConnection = connection;
+    leaveConnection = connection.leave;
     closeConnection = connection.close;
     retryDelayMs = MIN_RETRY_DELAY_MS;
     connection.setEndListener(handleEnd);
@@ -77,7 +77,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     // socket.io-client still delivers the messages that it had decoded before it was closed.
     function ifCurrent<TPayload>(listener: (payload: TPayload) => void): typeof listener {
       return (payload) => {
-        if (joinedConnection === connection) listener(payload);
+        if (sender === newSender) listener(payload);
       };
     }
     channel.on("run:ack", ifCurrent(newSender.handleAck));
@@ -112,8 +112,8 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     },
     sendQueuedUpserts: () => sender?.sendQueuedUpserts(),
     sendLeave() {
-      if (!joinedConnection) return;
-      joinedConnection.leave();
+      if (!leaveConnection) return;
+      leaveConnection();
       closeConnection = null;
       disconnect();
     },
