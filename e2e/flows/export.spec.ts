@@ -31,7 +31,7 @@ test("a lesson has the same figures on screen, on the clipboard and in every exp
   await openResults(page, "Riverside Park");
 
   await test.step("Ranking screen", async () => {
-    await expect(page.getByRole("button", { name: /, rank \d/ })).toHaveText(
+    await expect(page.getByRole("button", { name: /, rank \d/ }).locator("..")).toHaveText(
       RANKING.map(
         ({ rank, name, points, time, index, grade }) =>
           `${rank}${name}${points} pts · ${time} · index ${index}${grade}`,

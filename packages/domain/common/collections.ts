@@ -25,3 +25,9 @@ export function selectListed<TItem extends { order: number; deletedAt: number | 
 ): TItem[] {
   return items.filter((item) => item.deletedAt === null).sort((a, b) => a.order - b.order);
 }
+
+export function splitIntoChunks<TItem>(items: readonly TItem[], chunkSize: number): TItem[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

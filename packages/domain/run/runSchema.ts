@@ -24,5 +24,4 @@ export const runSchema = z.object({
 });
 
 export type Run = z.infer<typeof runSchema>;
-export type RunStatus = Run["status"];
 export type AbandonReason = NonNullable<Run["abandonReason"]>;

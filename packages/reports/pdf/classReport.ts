@@ -1,4 +1,4 @@
-import { type Event, formatDuration } from "@waypick/domain";
+import { type Event, formatDuration, splitIntoChunks } from "@waypick/domain";
 import type { HtmlDocument } from "@waypick/platform";
 
 import { createFileName } from "../fileName";
@@ -7,7 +7,7 @@ import { MISSING_FIGURE, type TextContext } from "../text";
 import { renderChoiceDistribution, renderPointsByRunnerRows } from "./chartSvg";
 import { renderCourses } from "./courseSection";
 import { describeDateAndActivity, renderDocument } from "./document";
-import { renderBlock, renderStat, splitIntoChunks } from "./html";
+import { renderBlock, renderStat } from "./html";
 import { createPdfContext, type PdfContext } from "./pdfContext";
 import { renderRanking } from "./rankingSection";
 import { renderRunnerCards } from "./runnerCards";

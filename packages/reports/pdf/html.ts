@@ -48,9 +48,3 @@ export function renderBlock(contentHtml: string): string {
 export function renderStat(valueHtml: string, label: string): string {
   return `<div class="stat"><b>${valueHtml}</b> <span>${label}</span></div>`;
 }
-
-export function splitIntoChunks<TItem>(items: readonly TItem[], chunkSize: number): TItem[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

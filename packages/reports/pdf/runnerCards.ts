@@ -4,19 +4,13 @@ import {
   getShortNames,
   type RunnerResult,
   type ScoredRun,
+  splitIntoChunks,
 } from "@waypick/domain";
 
 import { formatDecisionTime, formatGrade } from "../text";
 import { renderChoicePath } from "./chartSvg";
 import { createChoiceSummarizer } from "./choiceSummary";
-import {
-  escapeHtml,
-  renderBlock,
-  renderStat,
-  renderTable,
-  splitIntoChunks,
-  type TableColumn,
-} from "./html";
+import { escapeHtml, renderBlock, renderStat, renderTable, type TableColumn } from "./html";
 import type { PdfContext } from "./pdfContext";
 import {
   renderNameAndGroup,

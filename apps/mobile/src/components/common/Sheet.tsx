@@ -16,8 +16,6 @@ type SheetProps = {
   headerActions?: ReactNode;
   /** Stays in view while the body scrolls. */
   footer?: ReactNode;
-  /** Opens at the right edge with this width and no scrim, so the screen stays interactive. */
-  sidePanelWidth?: number;
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   children?: ReactNode;
@@ -31,13 +29,12 @@ export function Sheet({
   header,
   headerActions,
   footer,
-  sidePanelWidth,
   isScrollable = true,
   children,
 }: SheetProps): ReactElement {
   return (
-    <SheetPortal isModal={sidePanelWidth === undefined}>
-      <SheetFrame label={title} onClose={onClose} sidePanelWidth={sidePanelWidth}>
+    <SheetPortal>
+      <SheetFrame label={title} onClose={onClose}>
         <View
           className={`min-h-13 flex-row items-center gap-1 px-4 ${subtitle === undefined ? "pb-2" : "pb-4"}`}
         >

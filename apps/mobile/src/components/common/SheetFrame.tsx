@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "./useBackButton";
@@ -15,7 +15,6 @@ const ANIMATION_CONFIG = { duration: 160 };
 type SheetFrameProps = {
   label: string;
   onClose: () => void;
-  sidePanelWidth: number | undefined;
   children: ReactNode;
 };
 
@@ -23,23 +22,13 @@ type SheetFrameProps = {
  * The sliding panel and its scrim. `Screen` shrinks this frame above the keyboard, so fields in
  * a sheet are ordinary text inputs: `BottomSheetTextInput` would offset the panel a second time.
  */
-export function SheetFrame({
-  label,
-  onClose,
-  sidePanelWidth,
-  children,
-}: SheetFrameProps): ReactElement {
+export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
   const windowHeight = useLayout().height;
   const [frameHeight, setFrameHeight] = useState(windowHeight);
   const sheetRef = useRef<BottomSheet>(null);
   useBackButton(onClose);
-
-  const columnStyle: ViewStyle =
-    sidePanelWidth === undefined
-      ? { width: "100%", maxWidth: MAX_WIDTH, alignSelf: "center" }
-      : { width: sidePanelWidth, alignSelf: "flex-end", marginRight: insets.right };
 
   function handleSwipeDown(): void {
     onClose();
@@ -49,16 +38,14 @@ export function SheetFrame({
 
   return (
     <>
-      {sidePanelWidth === undefined && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 bg-scrim"
-        />
-      )}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        className="absolute inset-0 bg-scrim"
+      />
       <View
-        style={[styles.column, columnStyle]}
+        style={styles.column}
         onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
       >
         <BottomSheet
@@ -78,7 +65,7 @@ export function SheetFrame({
             <View
               role="dialog"
               aria-label={label}
-              aria-modal={sidePanelWidth === undefined}
+              aria-modal
               onAccessibilityEscape={onClose}
               className="border-border border-x bg-surface"
               style={{
@@ -106,6 +93,12 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, pointerEvents: "box-none" },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    alignSelf: "center",
+    pointerEvents: "box-none",
+  },
   handle: { height: HANDLE_HEIGHT },
 });

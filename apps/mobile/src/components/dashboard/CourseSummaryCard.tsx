@@ -6,9 +6,9 @@ import { View } from "react-native";
 
 import { Card } from "../common/Card";
 import { CourseBadge } from "../common/CourseBadge";
+import { isBadgeLabel } from "../common/courseLabel";
 import { Text } from "../common/Text";
 import { useTextContext } from "../export/useTextContext";
-import { isBadgeLabel } from "../timing/courseLabel";
 
 export function CourseSummaryCard({ courses }: { courses: readonly Course[] }): ReactElement {
   const { t } = useTranslation(["dashboard", "common"]);

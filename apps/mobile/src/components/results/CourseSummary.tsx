@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { CourseBadge } from "../common/CourseBadge";
-import { isBadgeLabel } from "../timing/courseLabel";
+import { isBadgeLabel } from "../common/courseLabel";
 
 type CourseSummaryProps = { label: string; size?: "medium" | "large"; children: ReactNode };
 

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { calculateResults } from "@waypick/domain";
 import { createReferenceLesson, createTestId, generateEventData } from "@waypick/fakes";
 
-import { advanceClock, pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
 import {
   ANA,
   buildActiveRun,
@@ -12,7 +11,8 @@ import {
   PHONE,
   setWindowSize,
   TABLET,
-} from "../timing/testing/boardSteps";
+} from "../../testing/boardSteps";
+import { advanceClock, pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
 
 // The real function, wrapped so that its calls can be counted.
 jest.mock("@waypick/domain/results/calculateResults", () => {

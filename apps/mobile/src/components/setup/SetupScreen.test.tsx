@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 import { buildCourse, createTestId } from "@waypick/fakes";
 import { DeviceEventEmitter, Platform } from "react-native";
 
+import { ANA, buildActiveRun, buildLesson } from "../../testing/boardSteps";
 import { pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
-import { ANA, buildActiveRun, buildLesson } from "../timing/testing/boardSteps";
 import {
   fillField,
   listRunnerNames,

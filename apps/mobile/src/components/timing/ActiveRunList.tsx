@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
+import { PressOverlay } from "../common/PressOverlay";
 import { Text } from "../common/Text";
 import { useBoardClock, useBoardView } from "./boardContext";
-import { PressOverlay } from "./PressOverlay";
 import { type EditRunProps, RunListCard } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
 

@@ -7,9 +7,9 @@ import { Pressable, View } from "react-native";
 
 import { Chip } from "../common/Chip";
 import { CourseBadge } from "../common/CourseBadge";
+import { isBadgeLabel } from "../common/courseLabel";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
-import { isBadgeLabel } from "./courseLabel";
 
 type CourseOptionProps = {
   course: SharedCourse;

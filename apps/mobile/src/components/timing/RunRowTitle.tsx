@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { CourseBadge } from "../common/CourseBadge";
+import { isBadgeLabel } from "../common/courseLabel";
 import { Text } from "../common/Text";
 import { useBoardView } from "./boardContext";
-import { isBadgeLabel } from "./courseLabel";
 
 type RunRowTitleProps = Pick<BoardRun, "runner" | "course"> & {
   durationText?: string;

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
+import { PressOverlay } from "../common/PressOverlay";
 import { Text } from "../common/Text";
 import { useBoard, useBoardClock, useBoardUi, useBoardView } from "./boardContext";
 import { getActivePartnerNames } from "./boardView";
-import { PressOverlay } from "./PressOverlay";
 import { DecisionClock } from "./TileClocks";
 import { TileName } from "./TileName";
 import { TileRunDetails } from "./TileRunDetails";

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
+import { PressOverlay } from "../common/PressOverlay";
 import { useLayout } from "../common/useLayout";
 import { useBoardClock, useBoardView } from "./boardContext";
-import { PressOverlay } from "./PressOverlay";
 import { SummaryStat } from "./SummaryStat";
 
 const ROW_CLASS_NAME = "flex-row justify-between gap-2";

@@ -1,4 +1,4 @@
-import type { Runner } from "@waypick/domain";
+import { type Runner, splitIntoChunks } from "@waypick/domain";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -7,9 +7,9 @@ import { RunnerTile } from "./RunnerTile";
 
 /** Returns the runner ids of each row. */
 export function splitIntoRows(runners: readonly Runner[], columnCount: number): string[][] {
-  const runnerIds = runners.map((runner) => runner.id);
-  return Array.from({ length: Math.ceil(runnerIds.length / columnCount) }, (_, rowIndex) =>
-    runnerIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  return splitIntoChunks(
+    runners.map((runner) => runner.id),
+    columnCount,
   );
 }
 

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { CourseBadge } from "../common/CourseBadge";
+import { isBadgeLabel } from "../common/courseLabel";
 import { Text } from "../common/Text";
-import { isBadgeLabel } from "./courseLabel";
 import { RunClock, RunProgress } from "./TileClocks";
 import { TILE_STYLES, type TileStatus } from "./tileStatus";
 

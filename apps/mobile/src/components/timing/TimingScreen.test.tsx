@@ -7,8 +7,6 @@ import {
   generateEventData,
 } from "@waypick/fakes";
 
-import { advanceClock, flushUpdates, pressButton, TEST_NOW } from "../../testing/renderApp";
-import { Text } from "../common/Text";
 import {
   ANA,
   buildActiveRun,
@@ -20,7 +18,9 @@ import {
   PHONE,
   setWindowSize,
   TABLET,
-} from "./testing/boardSteps";
+} from "../../testing/boardSteps";
+import { advanceClock, flushUpdates, pressButton, TEST_NOW } from "../../testing/renderApp";
+import { Text } from "../common/Text";
 
 const anaOut = { runs: [buildActiveRun(ANA, 261)] };
 const teamId = createTestId(500);

@@ -4,10 +4,10 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { isBadgeLabel } from "../../common/courseLabel";
 import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { TONES } from "../../common/tones";
-import { isBadgeLabel } from "../../timing/courseLabel";
 
 const OUTCOME_STYLES = {
   withinThreshold: { ...TONES.success, icon: null },

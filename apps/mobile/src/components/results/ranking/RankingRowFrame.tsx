@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { PressOverlay } from "../../timing/PressOverlay";
+import { PressOverlay } from "../../common/PressOverlay";
 
 type RankingRowFrameProps = {
   /** Replaces `children` for a screen reader, because bare figures do not say what they are. */

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { CourseBadge } from "../../common/CourseBadge";
+import { isBadgeLabel } from "../../common/courseLabel";
 import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { useLayout } from "../../common/useLayout";
-import { isBadgeLabel } from "../../timing/courseLabel";
 import { MoveButtons } from "../MoveButtons";
 import { ExampleRuns } from "./PenaltyExample";
 

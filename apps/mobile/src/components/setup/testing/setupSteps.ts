@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createWriteQueue, loadEventRepository } from "@waypick/storage";
 
+import { PHONE, setWindowSize } from "../../../testing/boardSteps";
 import { flushUpdates, pressButton, renderApp } from "../../../testing/renderApp";
-import { PHONE, setWindowSize } from "../../timing/testing/boardSteps";
 
 export const PASTE_BOX = "Paste your class list";
 

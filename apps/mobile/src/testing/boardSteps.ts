@@ -9,7 +9,7 @@ import {
 } from "@waypick/fakes";
 import { Dimensions } from "react-native";
 
-import { pressButton, renderApp, TEST_NOW } from "../../../testing/renderApp";
+import { pressButton, renderApp, TEST_NOW } from "./renderApp";
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
