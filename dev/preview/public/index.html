@@ -19,8 +19,8 @@
         overflow: clip;
       }
       /* A browser would scroll a sheet's container to a field focused during the slide. */
-      div:has([role="dialog"]) {
-        overflow: clip !important;
+      #root div:has([role="dialog"]) {
+        overflow: clip;
       }
       /* Text fields draw their own focus border, as they do on a phone. */
       input,
