@@ -1,9 +1,8 @@
 import { idSchema, runConflictSchema, runSchema } from "@waypick/domain";
 import * as z from "zod/mini";
 
-/** These two limits keep a record under 3 KB, and so a page of records within one 64 KB write. */
+/** A repeat of an older upsert is stale by then, so it cannot change the run either. */
 export const MAX_PROCESSED_UPSERT_COUNT = 12;
-export const MAX_RUN_CONFLICT_COUNT = 6;
 
 /** A run on the teacher's device, stored with its sync bookkeeping so that one write covers both. */
 export const hostRunRecordSchema = z.object({
@@ -16,7 +15,8 @@ export const hostRunRecordSchema = z.object({
    * reapplied that upsert, and the helper's next action still names it as its base.
    */
   appliedUpsertLamport: z.nullable(z.int()),
-  conflicts: z.array(runConflictSchema).check(z.maxLength(MAX_RUN_CONFLICT_COUNT)),
+  /** At most one of each kind for each device. */
+  conflicts: z.array(runConflictSchema),
 });
 
 export type HostRunRecord = z.infer<typeof hostRunRecordSchema>;

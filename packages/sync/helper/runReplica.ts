@@ -33,6 +33,19 @@ function getMergedRun(record: HelperRunRecord): Run | null {
   return localRun && isNewerVersion(localRun, record.run) ? localRun : record.run;
 }
 
+/**
+ * Returns the finish that `upsert` undoes, if it cannot have been sent: only a run's first queued
+ * upsert is ever in flight. Dropping the pair keeps a run's queue at three upserts or fewer.
+ */
+function findCancelledFinish(record: HelperRunRecord, upsert: RunUpsert): QueuedUpsert | undefined {
+  const lastUnsent = record.queuedUpserts.slice(1).at(-1);
+  const isUndone =
+    lastUnsent?.upsert.run.status === "finished" &&
+    lastUnsent.upsert.lamport === upsert.baseVersion?.lamport &&
+    upsert.run.status === "running";
+  return isUndone ? lastUnsent : undefined;
+}
+
 export function createRunReplica(storedEvent: StoredJoinedEvent, onChange: () => void): RunReplica {
   const recordsByRunId = new Map<string, HelperRunRecord>();
   const mergedRunsById = new Map<string, Run>();
@@ -69,6 +82,23 @@ export function createRunReplica(storedEvent: StoredJoinedEvent, onChange: () =>
     return recordsByRunId.get(run.id) ?? { run, isOnHost: false, queuedUpserts: [] };
   }
 
+  /** Returns the record of the upsert's run, for the caller to commit. */
+  function dequeueUpsert(queued: QueuedUpsert): HelperRunRecord {
+    const record = getRecord(queued.upsert.run);
+    queue = queue.filter((other) => other !== queued);
+    return { ...record, queuedUpserts: record.queuedUpserts.filter((other) => other !== queued) };
+  }
+
+  /** Returns the record of the upsert's run, for the caller to commit. */
+  function enqueueUpsert(upsert: RunUpsert): HelperRunRecord {
+    const record = getRecord(upsert.run);
+    const cancelledFinish = findCancelledFinish(record, upsert);
+    if (cancelledFinish) return dequeueUpsert(cancelledFinish);
+    const queued = { sequence: ++lastSequence, upsert };
+    queue.push(queued);
+    return { ...record, queuedUpserts: [...record.queuedUpserts, queued] };
+  }
+
   /** Returns the records that change when `hostRuns` are taken as the host's versions. */
   function updateHostRuns(hostRuns: readonly Run[]): HelperRunRecord[] {
     return hostRuns.flatMap((run) => {
@@ -88,30 +118,18 @@ export function createRunReplica(storedEvent: StoredJoinedEvent, onChange: () =>
       queue.filter(({ sequence }) => sequence <= lastStoredSequence).map(({ upsert }) => upsert),
 
     async enqueueUpserts(upserts) {
-      const queuedUpserts = upserts.map((upsert, index) => ({
-        sequence: lastSequence + index + 1,
-        upsert,
-      }));
-      const sequence = lastSequence + upserts.length;
-      lastSequence = sequence;
-      queue.push(...queuedUpserts);
-      await commitRecords(
-        queuedUpserts.map((queued) => {
-          const record = getRecord(queued.upsert.run);
-          return { ...record, queuedUpserts: [...record.queuedUpserts, queued] };
-        }),
-      );
-      if (upserts.length > 0) lastStoredSequence = sequence;
+      if (upserts.length === 0) return;
+      const records = upserts.map(enqueueUpsert);
+      const sequence = lastSequence;
+      await commitRecords(records);
+      lastStoredSequence = sequence;
     },
 
     applyAck({ upsertId, run }) {
       const acknowledged = queue.find(({ upsert }) => upsert.upsertId === upsertId);
       if (!acknowledged) return;
-      const isRemaining = (queued: QueuedUpsert): boolean => queued !== acknowledged;
-      const record = getRecord(acknowledged.upsert.run);
-      const queuedUpserts = record.queuedUpserts.filter(isRemaining);
-      queue = queue.filter(isRemaining);
-      void commitRecords([{ run: run ?? record.run, isOnHost: run !== null, queuedUpserts }]);
+      const record = dequeueUpsert(acknowledged);
+      void commitRecords([{ ...record, run: run ?? record.run, isOnHost: run !== null }]);
     },
 
     setHostRun(run) {

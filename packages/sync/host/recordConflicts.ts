@@ -1,5 +1,5 @@
 import type { Run, RunConflict, VersionConflict } from "@waypick/domain";
-import { type HostRunRecord, MAX_RUN_CONFLICT_COUNT } from "@waypick/storage";
+import type { HostRunRecord } from "@waypick/storage";
 
 export function isVersionConflict(conflict: RunConflict): conflict is VersionConflict {
   return conflict.kind === "supersededVersion";
@@ -10,7 +10,7 @@ export function addConflict(record: HostRunRecord, conflict: RunConflict): HostR
   const otherConflicts = record.conflicts.filter(
     ({ kind, deviceId }) => kind !== conflict.kind || deviceId !== conflict.deviceId,
   );
-  return { ...record, conflicts: [...otherConflicts, conflict].slice(-MAX_RUN_CONFLICT_COUNT) };
+  return { ...record, conflicts: [...otherConflicts, conflict] };
 }
 
 export function removeVersionConflict(record: HostRunRecord, deviceId: string): HostRunRecord {

@@ -1,4 +1,3 @@
-import { correctRun } from "@waypick/domain";
 import { describe, expect, it } from "vitest";
 
 import { COURSE_IDS } from "../testing/testHost";
@@ -9,8 +8,7 @@ import {
   startTestLesson,
 } from "../testing/testLesson";
 import {
-  commitResult,
-  createContext,
+  correctOnlyRun,
   endActiveRun,
   getOnlyRun,
   getRuns,
@@ -30,11 +28,6 @@ async function startWithOfflineHelper(deviceId = "a") {
   offline.route.partition();
   await advanceTime(59_900);
   return { lesson, host: lesson.host.event, offline, online };
-}
-
-function correctOnlyRun(host, correction) {
-  const request = { runId: getOnlyRun(host).id, correction, scope: "runner" as const };
-  return commitResult(host, correctRun(host.store.getState(), request, createContext(host)));
 }
 
 describe("two helpers finish one run", () => {

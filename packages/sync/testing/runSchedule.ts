@@ -2,6 +2,7 @@ import {
   correctRun,
   endRun,
   finishTeamRuns,
+  indexById,
   isAnswerAvailable,
   type Result,
   type Run,
@@ -25,6 +26,8 @@ const CORRECTIONS = { courseId: COURSE_IDS[1], outcome: "running", runSec: 1 } a
 type LoggedChange = RunChange & {
   /** The host time at which the change was really made. */
   madeAt: number;
+  /** An undo that removed its unsent finish from the queue, so that neither left the device. */
+  isLocalOnly: boolean;
   /** Whether its write finished, which is when the user is told that it counts. */
   isConfirmed: boolean;
 };
@@ -73,10 +76,17 @@ export async function runSchedule({
     createId: random.createUuid,
   });
 
-  function logChanges(changes: RunChange[], whenSaved: Promise<void>): void {
+  function logChanges(
+    session: TimingSession,
+    changes: RunChange[],
+    whenSaved: Promise<void>,
+  ): void {
+    const runsById = indexById(session.store.getState().runs);
     const loggedChanges = changes.map((change) => ({
       ...change,
       madeAt: Date.now(),
+      isLocalOnly:
+        change.kind === "undo" && (runsById.get(change.run.id)?.lamport ?? 0) < change.run.lamport,
       isConfirmed: false,
     }));
     result.changes.push(...loggedChanges);
@@ -91,7 +101,7 @@ export async function runSchedule({
     isUndoable = true,
   ): void {
     if (!command.isOk) return;
-    logChanges(command.value, session.commitRunChanges(command.value));
+    logChanges(session, command.value, session.commitRunChanges(command.value));
     undoableChangesByDeviceId.set(session.deviceId, isUndoable ? command.value : []);
   }
 
@@ -119,7 +129,7 @@ export async function runSchedule({
     if (!record) throw new Error(`run ${run.id} has no record`);
     const whenSaved = host.event.commitRunRecords([{ ...record, run, conflicts }]);
     if (run !== record.run)
-      logChanges([{ kind: "override", previousRun: record.run, run }], whenSaved);
+      logChanges(host.event, [{ kind: "override", previousRun: record.run, run }], whenSaved);
     if (conflict.kind === "version") result.dismissedRuns.push(conflict.alternativeRun);
     if (conflict.kind === "clockChange") result.dismissedRuns.push(conflict.run);
   }

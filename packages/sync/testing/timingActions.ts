@@ -2,16 +2,19 @@ import { randomUUID } from "node:crypto";
 
 import {
   type CommandContext,
+  correctRun,
   endRun,
   type Result,
   type Run,
   type RunChange,
+  type RunCorrection,
   type RunEnding,
   selectActiveRuns,
   startTeamRuns,
   undoRunChanges,
 } from "@waypick/domain";
 
+import type { HostEvent } from "../hostEvent";
 import type { TimingSession } from "../timingSession";
 import { COURSE_IDS, RUNNER_IDS } from "./testHost";
 
@@ -68,4 +71,9 @@ export function getOnlyRun(session: TimingSession): Run {
   if (!run || otherRuns.length > 0)
     throw new Error(`runCount is ${getRuns(session).length}, not 1`);
   return run;
+}
+
+export function correctOnlyRun(host: HostEvent, correction: RunCorrection): RunChange[] {
+  const request = { runId: getOnlyRun(host).id, correction, scope: "runner" as const };
+  return commitResult(host, correctRun(host.store.getState(), request, createContext(host)));
 }
