@@ -11,39 +11,54 @@ const HEADER_NAMES: Record<HeaderKind, string> = {
     nom complet, nom prénom, nom et prénom, prénom nom, prénom et nom, noms et prénoms, élève,
     élèves, coureur, coureurs, vollständiger Name, Name Vorname, Vorname Name, Nachname Vorname,
     Vorname Nachname, Vor- und Nachname, Schülername, Schüler, Schülerin, Schüler/in,
-    Schüler/innen, Schueler, Teilnehmer`,
-  name: `name, names, nom, noms, nom élève, nom de l'élève, Namen, nom d'usage, nom d'usage élève`,
+    Schüler/innen, Schueler, Teilnehmer, child, children, LastFirst, identité, Kind`,
+  name: `name, names, nom, noms, Namen, known as`,
   firstName: `first name, first names, forename, forenames, given name, given names, first,
-    student first name, legal first name, legal forename, preferred first name,
-    preferred forename, prénom, prénoms, prénom 1, prénom élève, prénom de l'élève, Vorname,
-    Vornamen, Rufname`,
-  lastName: `last name, surname, family name, last, student last name, legal last name,
-    legal surname, preferred last name, preferred surname, nom de famille, nom de naissance,
-    Nachname, Familienname, longName`,
-  group: `class, class name, classe, libellé classe, division, classe de rattachement, Klasse,
-    klasse.name, registration group, reg group, reg, registration form, form, form group,
+    prénom, prénoms, prénom 1, 1er prénom, Vorname, Rufname, Vornamen`,
+  lastName: `last name, surname, family name, last, nom de famille, nom de naissance, Nachname,
+    Familienname, Zuname, longName, Langname`,
+  group: `class, class name, classe, libellé classe, division, div, classe de rattachement,
+    code structure, Klasse, Kl, klasse.name, Klasse/Gruppe, Klasse/Information,
+    registration group, reg group, reg, registration form, form, form group,
     tutor group, homeroom, classes, courses/classes, group, groups, group name, groupe, groupes,
     Gruppe, Lerngruppe, Kurs, section, team, équipe`,
 };
 
+/** Words that leave a header's meaning unchanged, as in "Pupil surname" or "Prénom de l'élève". */
+const QUALIFIERS =
+  /\b(?:(?:student|pupil|child)(?:['’]?s)?|legal|preferred|chosen|current|(?:de l['’])?eleve|usuel|d['’]usage|des schulers|aktuelle)\b/g;
+/** Puts a qualified header after every exact one. */
+const QUALIFIED_RANK_OFFSET = 100;
+
 type HeaderMatch = { kind: HeaderKind; rank: number };
 
-function getHeaderKey(cell: string): string {
-  return foldText(cell).replace(/[\s_.,:'’/&()*-]/g, "");
+function removePunctuation(text: string): string {
+  return text.replace(/[\s_.,:'’/&()*-]/g, "");
 }
 
 const MATCHES_BY_KEY: ReadonlyMap<string, HeaderMatch> = new Map(
   (Object.keys(HEADER_NAMES) as HeaderKind[]).flatMap((kind) =>
-    HEADER_NAMES[kind].split(",").map((name, rank) => [getHeaderKey(name), { kind, rank }]),
+    HEADER_NAMES[kind]
+      .split(",")
+      .map((name, rank) => [removePunctuation(foldText(name)), { kind, rank }]),
   ),
 );
 
-/** Matches the whole `cell`, ignoring case, accents, spaces and punctuation. */
+/** Matches the whole `cell`, ignoring case, accents, spaces, punctuation and qualifiers. */
 export function matchHeader(cell: string): HeaderMatch | undefined {
-  return MATCHES_BY_KEY.get(getHeaderKey(cell));
+  const text = foldText(cell);
+  const exactMatch = MATCHES_BY_KEY.get(removePunctuation(text));
+  if (exactMatch) return exactMatch;
+  const match = MATCHES_BY_KEY.get(removePunctuation(text.replace(QUALIFIERS, "")));
+  return match && { ...match, rank: match.rank + QUALIFIED_RANK_OFFSET };
 }
 
 export function isNameHeader(cell: string): boolean {
   const kind = matchHeader(cell)?.kind;
   return kind !== undefined && kind !== "group";
+}
+
+/** One recognised cell is not enough: "Schüler" and "Last" are also surnames. */
+export function isHeaderRow(cells: readonly string[]): boolean {
+  return cells.some(isNameHeader) && cells.filter(matchHeader).length > 1;
 }

@@ -1,4 +1,4 @@
-const BULLET = "[•·▪◦‣●○■□☐✓➢*–—-]";
+const BULLET = "[•·▪◦‣●○■□☐☑✓✔✅➢*–—-]";
 const PUNCTUATED_NUMBER = String.raw`\(?\d{1,3} ?[.)°:/–-]`;
 
 const MARKER_CELL = new RegExp(String.raw`^(?:${BULLET}|${PUNCTUATED_NUMBER}|\d+)$`);

@@ -37,6 +37,10 @@ describe("parseRunnerList without a header", () => {
     ["empty columns", "\tBALISE ZOÉ\t\t5B\n\tANA\t\t5B", ["BALISE ZOÉ|5B", "ANA|5B"]],
     ["markup and formulas", "<b>Leo</b>\n=1+1\n-2+3", ["<b>Leo</b>", "=1+1", "-2+3"]],
     ["a lone name header", "Name\nSilva, Ana;6B", ["Silva, Ana|6B"]],
+    ["trailing commas", "Ana,\nLeo,\nMia", ["Ana", "Leo", "Mia"]],
+    ["a surname that is a header name", "Grün, Jo\nSchüler, Max", ["Grün, Jo", "Schüler, Max"]],
+    ["a split name that is a header name", "Grün;Jo\nSchüler;Max", ["Grün|Jo", "Schüler|Max"]],
+    ["a role that is a header name", "Ana\tStudent\nLeo\tStudent", ["Ana|Student", "Leo|Student"]],
     ["a Markdown fence", "```text\nAna\n```", ["Ana"]],
   ])("reads %s", (_, text, expected) => {
     expect(readRows(text)).toEqual(expected);
@@ -47,14 +51,19 @@ describe("parseRunnerList without a header", () => {
     ["five distinct second cells", "A;Ana\nB;Leo\nC;Mia\nD;Tom\nE;Eva", true],
     ["four distinct second cells", "A;Ana\nB;Leo\nC;Mia\nD;Tom", false],
     ["two groups in five rows", "A;6B\nB;6B\nC;6B\nD;6C\nE;6C", false],
+    ["a birth date as the second cell", "Ana;04/03/2014", true],
+    ["an e-mail address as the second cell", "Ana;ana@example.org", true],
     ["a row number column", "1;Ana;6B\n2;Leo;6B", false],
   ])("for %s, isMappingUncertain is as expected", (_, text, expected) => {
     expect(parseRunnerList(text).isMappingUncertain).toBe(expected);
   });
 
-  it.each(["Ana,6B", "Ana, Leo, Mia"])("warns that %j looks comma-separated", (text) => {
-    expect(parseRunnerList(text).warning).toBe("commaSeparated");
-  });
+  it.each(["Ana,6B", "Ana, Leo, Mia", '"Silva","Ana"'])(
+    "warns that %j looks comma-separated",
+    (text) => {
+      expect(parseRunnerList(text).warning).toBe("commaSeparated");
+    },
+  );
 });
 
 describe("parseRunnerList with a header", () => {
@@ -86,9 +95,22 @@ describe("parseRunnerList with a header", () => {
     ["both a group and a class", "Groupe;Nom;Classe\nG1;Ana;6B", "Ana|6B"],
     ["a wrapped header cell", '"Date of\nbirth"\tName\n04/03/2014\tAna', "Ana"],
     ["a space before a quote", 'Class, Name\n6B, "Silva, Ana"', "Silva, Ana|6B"],
+    ["English qualifiers", "Pupil Surname;Preferred name;Form\nSilva;Ana;7B", "Ana Silva|7B"],
+    ["French qualifiers", "Nom;Prénom usuel;Classe de l’élève\nSILVA;Ana;6B", "Ana SILVA|6B"],
+    ["German qualifiers", "Name des Schülers;Aktuelle Klasse\nJörg;7b", "Jörg|7b"],
+    ["a qualified column beside an exact one", "Preferred name;Name\nAni;Ana Silva", "Ana Silva"],
+    ["a class average", "Élève;Classe\nAna;6B\nMoyenne de la classe;", "Ana|6B"],
     ["a Markdown table", "| Name | Class |\n|---|---|\n| Ana | 6B |", "Ana|6B"],
   ])("reads a table with %s", (_, text, expected) => {
     expect(readRows(text)).toEqual([expected]);
+  });
+
+  it.each([
+    "Name;Class\nAna;6B\nLeo\t6C",
+    "Name\tClass\nAna\t6B\nLeo;6C",
+    "Name,Class\nAna,6B\nLeo;6C",
+  ])("splits a row typed with another separator in %j", (text) => {
+    expect(readRows(text)).toEqual(["Ana|6B", "Leo|6C"]);
   });
 
   it("does not join lines after a stray quote", () => {
@@ -113,8 +135,15 @@ describe("parseRunnerList with a header", () => {
     ]);
   });
 
-  it("warns when a row has more cells than the header", () => {
-    expect(parseRunnerList("Name,Class\nSilva, Ana,6B").warning).toBe("extraCells");
+  it.each([
+    ["more cells than the header", "Name,Class\nSilva, Ana,6B", "extraCells"],
+    ["two tables side by side", "Nom;Classe;Nom;Classe\nAna;6B;Leo;6C", "severalTables"],
+    ["a second, different header", "Nom;Classe\nAna;6B\nClasse;Nom\n6C;Leo", "severalTables"],
+    ["a repeated header", "Nom;Classe\nAna;6B\nNom;Classe\nLeo;6C", null],
+    ["an unrecognised first-name column", "Nom;Pr\ufffdnom\nSILVA;Ana", "partialNames"],
+    ["whole names beside a discarded column", "Nom;Sexe\nSILVA Ana;F", null],
+  ])("for %s, the warning is as expected", (_, text, expected) => {
+    expect(parseRunnerList(text).warning).toBe(expected);
   });
 
   it("describes the non-empty columns", () => {
@@ -146,7 +175,11 @@ describe("parseRunnerList limits", () => {
     expect(readRows("x".repeat(61))).toEqual(["x".repeat(61)]);
   });
 
-  it("refuses text over 1 MB, measured in UTF-8 bytes", () => {
-    expect(parseRunnerList("é".repeat(600_000))).toMatchObject({ isTextTooLarge: true, rows: [] });
+  it.each([
+    ["1 MB, measured in UTF-8 bytes", "é".repeat(600_000)],
+    ["5,000 lines", "a\n".repeat(5001)],
+    ["50,000 cells", "a;".repeat(50_001)],
+  ])("refuses text over %s", (_, text) => {
+    expect(parseRunnerList(text)).toMatchObject({ isTextTooLarge: true, rows: [] });
   });
 });

@@ -1,16 +1,14 @@
 import type { Runner } from "../runner";
 import { type ColumnMapping, HEADERLESS_MAPPING, mapColumns } from "./columns";
-import { isNameHeader } from "./headerNames";
+import { isNameHeader, matchHeader } from "./headerNames";
+import { areColumnsAmbiguous, getListWarning, type ListWarning } from "./listChecks";
 import { stripListMarker } from "./listMarkers";
-import { readTable, type Table } from "./readTable";
+import { getCell, LINE_BREAK, readTable, type Table } from "./readTable";
 
 export type RunnerRow = Pick<Runner, "displayName" | "group">;
 type SkipReason = "title" | "header" | "incompleteName" | "noName" | "total";
 export type SkippedRow = { text: string; reason: SkipReason };
 type ListColumn = { header: string | null; samples: string[] };
-
-/** A likely misreading that the preview explains. The rows are returned regardless. */
-type ListWarning = "commaSeparated" | "extraCells";
 
 export type RunnerList = {
   rows: RunnerRow[];
@@ -25,32 +23,35 @@ export type RunnerList = {
 };
 
 const MAX_TEXT_BYTES = 1024 * 1024;
+const MAX_LINE_COUNT = 5000;
+const MAX_CELL_COUNT = 50_000;
 const MAX_COLUMN_COUNT = 100;
 const SAMPLE_COUNT = 3;
-const MIN_ROW_COUNT_FOR_DISTINCTNESS = 5;
 /** An empty cell, a ruled line or a Markdown fence. */
 const PUNCTUATION_ONLY = /^(?:[\s.:?_=*•·–—-]*|```\w*)$/;
-const TOTAL_LABEL = /^(?:total|totals|totaux|effectif|moyenne|average|summe|gesamt)[\d :]*$/i;
-/** "Ana,6B" or "Ana, Leo, Mia", unlike "Silva, Ana". */
-const COMMA_SEPARATED = /,[^,]*[\d,]/;
+const TOTAL_LABEL =
+  /^(?:totals?|totaux|(?:class )?average|points possible|effectif|moyenne|nombre d['’]élèves|summe|gesamt|anzahl)(?:$|[\d :])/i;
 
+/** Parsing takes time for each line and cell, however short. A limited `split` stops early. */
 function isOverSizeLimit(text: string): boolean {
-  return text.length > MAX_TEXT_BYTES || new TextEncoder().encode(text).length > MAX_TEXT_BYTES;
-}
-
-function getCell(cells: readonly string[], index: number | undefined): string {
-  return index === undefined ? "" : (cells[index] ?? "");
+  return (
+    text.length > MAX_TEXT_BYTES ||
+    text.split(LINE_BREAK, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT ||
+    text.split(/[\t;,|]/, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT ||
+    new TextEncoder().encode(text).length > MAX_TEXT_BYTES
+  );
 }
 
 function getNameParts(cells: readonly string[], mapping: ColumnMapping): string[] {
   return [mapping.firstName, mapping.name, mapping.lastName]
-    .map((index) => stripListMarker(getCell(cells, index)))
+    .map((index) => stripListMarker(getCell(cells, index)).replace(/ ?,$/, ""))
     .filter((part) => !PUNCTUATION_ONLY.test(part));
 }
 
-function getSkipReason(nameParts: readonly string[]): SkipReason | null {
+/** `hasHeader` is false for a plain list, where "Schüler;Max" is a runner. */
+function getSkipReason(nameParts: readonly string[], hasHeader: boolean): SkipReason | null {
   if (nameParts.length === 0) return "noName";
-  if (nameParts.every(isNameHeader)) return "header";
+  if (hasHeader && nameParts.every(matchHeader) && nameParts.some(isNameHeader)) return "header";
   return TOTAL_LABEL.test(nameParts.join(" ")) ? "total" : null;
 }
 
@@ -71,7 +72,9 @@ function readRows(table: Table, mapping: ColumnMapping): Pick<RunnerList, "rows"
 
   table.bodyRows.forEach((cells, index) => {
     const nameParts = getNameParts(cells, mapping);
-    const reason = getSkipReason(nameParts) ?? (index < firstRunnerIndex ? "incompleteName" : null);
+    const reason =
+      getSkipReason(nameParts, table.leadingRows.length > 0) ??
+      (index < firstRunnerIndex ? "incompleteName" : null);
     const group = getCell(cells, mapping.group) || null;
     if (reason) skippedRows.push(createSkippedRow(cells, reason));
     else rows.push({ displayName: nameParts.join(" "), group });
@@ -91,33 +94,17 @@ function describeColumns({ header, bodyRows }: Table): ListColumn[] {
   });
 }
 
-/** A second column that is mostly distinct probably holds first names, not groups. */
-function isSecondColumnDistinct({ bodyRows }: Table): boolean {
-  const values = bodyRows.map((cells) => getCell(cells, 1)).filter((cell) => cell !== "");
-  return (
-    values.length >= MIN_ROW_COUNT_FOR_DISTINCTNESS && new Set(values).size * 2 > values.length
-  );
-}
-
-function getWarning({ header, bodyRows }: Table): ListWarning | null {
-  if (header === null) {
-    return bodyRows.some(([name = ""]) => COMMA_SEPARATED.test(name)) ? "commaSeparated" : null;
-  }
-  return bodyRows.some((cells) => cells.slice(header.length).some(Boolean)) ? "extraCells" : null;
-}
-
 /** Reads a pasted class list. `chosenMapping` replaces the detected columns. */
 export function parseRunnerList(text: string, chosenMapping?: ColumnMapping): RunnerList {
   const isTextTooLarge = isOverSizeLimit(text);
   const table = readTable(isTextTooLarge ? "" : text);
   const mapping = chosenMapping ?? (table.header ? mapColumns(table.header) : HEADERLESS_MAPPING);
-  const columns = describeColumns(table);
   return {
     ...readRows(table, mapping),
-    columns,
+    columns: describeColumns(table),
     mapping,
-    isMappingUncertain: !table.header && (columns.length >= 3 || isSecondColumnDistinct(table)),
-    warning: getWarning(table),
+    isMappingUncertain: !table.header && areColumnsAmbiguous(table),
+    warning: getListWarning(table, mapping),
     isTextTooLarge,
   };
 }

@@ -1,4 +1,4 @@
-import { isNameHeader, matchHeader } from "./headerNames";
+import { isHeaderRow, isNameHeader, matchHeader } from "./headerNames";
 import { dropBareNumbers, dropMarkerColumn } from "./listMarkers";
 import { splitRows, splitTable } from "./splitRows";
 import { normalizeText } from "./text";
@@ -16,7 +16,7 @@ const HEADERLESS_SEPARATORS = "\t;";
 const HEADER_DELIMITERS = ["\t", ";", ",", "|"];
 const MAX_HEADER_ROW_INDEX = 50;
 const MAX_HEADER_SEARCH_LENGTH = 8000;
-const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 
 type HeaderCandidate = { delimiter: string; rowIndex: number; cells: string[]; matchCount: number };
 
@@ -24,14 +24,32 @@ function hasText(cell: string): boolean {
   return cell !== "";
 }
 
+export function getCell(cells: readonly string[], index: number | undefined): string {
+  return index === undefined ? "" : (cells[index] ?? "");
+}
+
 function normalizeRows(rows: string[][]): string[][] {
   return rows.map((cells) => cells.map(normalizeText)).filter((cells) => cells.some(hasText));
+}
+
+/**
+ * A row with one recognised cell may be a runner named "Schüler", or one with the role "Student".
+ * It is then as wide as the row above, or has the same cell as the row below.
+ */
+function isHeaderAt(rows: string[][], rowIndex: number): boolean {
+  const cells = rows[rowIndex] ?? [];
+  const nameIndex = cells.findIndex(isNameHeader);
+  if (nameIndex < 0) return false;
+  const isLikeRowAbove =
+    rows[rowIndex - 1]?.filter(hasText).length === cells.filter(hasText).length;
+  const isRepeatedBelow = rows[rowIndex + 1]?.[nameIndex] === cells[nameIndex];
+  return isHeaderRow(cells) || !(isLikeRowAbove || isRepeatedBelow);
 }
 
 function listHeaderCandidates(text: string, delimiter: string): HeaderCandidate[] {
   const rows = normalizeRows(splitRows(text, delimiter).slice(0, MAX_HEADER_ROW_INDEX));
   return rows.flatMap((cells, rowIndex) =>
-    cells.some(isNameHeader)
+    isHeaderAt(rows, rowIndex)
       ? [{ delimiter, rowIndex, cells, matchCount: cells.filter(matchHeader).length }]
       : [],
   );
@@ -77,12 +95,23 @@ function readHeaderlessTable(text: string): Table {
   };
 }
 
+/** A row typed below a pasted table may use a tab where the table has a semicolon, or the reverse. */
+function splitTypedRow(cells: string[], tableDelimiter: string): string[] {
+  const [cell = ""] = cells;
+  const separators = HEADERLESS_SEPARATORS.replace(tableDelimiter, "");
+  const isTypedRow = cells.length === 1 && [...separators].some((s) => cell.includes(s));
+  return isTypedRow ? splitRows(cell, separators).flat() : cells;
+}
+
 export function readTable(pastedText: string): Table {
   const text = pastedText.replace(/^\ufeff/, "").replace(LINE_BREAK, "\n");
   const header = findHeader(text);
   if (!header) return readHeaderlessTable(text);
 
-  const rows = normalizeRows(splitTable(text, header.delimiter));
+  const { delimiter } = header;
+  const rows = normalizeRows(
+    splitTable(text, delimiter).map((row) => splitTypedRow(row, delimiter)),
+  );
   const bodyRows = rows.slice(header.rowIndex + 1);
   const filterColumns = createEmptyColumnFilter(bodyRows);
   return {

@@ -45,6 +45,17 @@ describe("reviewRows", () => {
     expect(getFlags(reviewText(text))).toEqual([null, "nameTooLong", "groupTooLong"]);
   });
 
+  it.each(["Ana Silva 6B", "28 élèves", "Girls:", "Ana <ana@example.org>"])(
+    "flags %j as an unusual name",
+    (text) => {
+      expect(getFlags(reviewText(text))).toEqual(["unusualName"]);
+    },
+  );
+
+  it("does not flag a bib number", () => {
+    expect(getFlags(reviewText("101;6B"))).toEqual([null]);
+  });
+
   it("clears the length flag of an edited row", () => {
     const text = "x".repeat(61);
     const edits = new Map([[reviewText(text).rows[0].key, { displayName: "Ana", group: null }]]);

@@ -3,7 +3,7 @@ import { MAX_GROUP_LENGTH, MAX_RUNNER_COUNT, MAX_RUNNER_NAME_LENGTH } from "../r
 import type { RunnerRow } from "./parseRunnerList";
 import { foldText } from "./text";
 
-type RowFlag = "nameTooLong" | "groupTooLong" | "alreadyListed" | "duplicate";
+type RowFlag = "nameTooLong" | "groupTooLong" | "alreadyListed" | "duplicate" | "unusualName";
 
 /** `key` depends on the row's content, so that it survives typing on other lines. */
 export type ReviewedRow = RunnerRow & { key: string; flag: RowFlag | null };
@@ -18,6 +18,9 @@ export type RowReview = {
   /** How far the listed runners and `rows` together exceed MAX_RUNNER_COUNT. */
   excessCount: number;
 };
+
+/** A letter and a digit or separator, as in "Ana 6B", "28 pupils" or an e-mail address. */
+const UNUSUAL_NAME = /^(?=.*\p{L}).*[\d@;:|]/u;
 
 function getIdentity({ displayName, group }: RunnerRow): string {
   return foldText(`${displayName}\n${group ?? ""}`);
@@ -53,7 +56,8 @@ export function reviewRows(
     const isListed = occurrenceIndex < (listedByIdentity.get(identity)?.length ?? 0);
     const duplicateFlag = seenIdentities.has(identity) ? "duplicate" : null;
     seenIdentities.add(identity);
-    const flag = getLengthFlag(row) ?? (isListed ? "alreadyListed" : duplicateFlag);
+    const nameFlag = UNUSUAL_NAME.test(row.displayName) ? "unusualName" : null;
+    const flag = getLengthFlag(row) ?? (isListed ? "alreadyListed" : duplicateFlag) ?? nameFlag;
     rows.push({ displayName: row.displayName, group: row.group, key, flag });
   }
 

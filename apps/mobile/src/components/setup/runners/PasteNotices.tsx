@@ -23,6 +23,7 @@ export function PasteNotices({ paste, review, onEdit, onRemove }: PasteNoticesPr
   const { blocker, excessCount, tooLongRows, alreadyListedKeys } = review;
   const { warning, rows } = paste.list;
   const [firstTooLongRow] = tooLongRows;
+  const unusualRow = review.rows.find((row) => row.flag === "unusualName");
 
   if (blocker === "unconfirmedColumns") {
     return <Banner tone="warning" message={t("paste.uncertain")} />;
@@ -31,6 +32,9 @@ export function PasteNotices({ paste, review, onEdit, onRemove }: PasteNoticesPr
     <>
       {rows.length === 0 && <Banner tone="neutral" message={t("paste.noRows")} />}
       {warning && <Banner tone="warning" message={t(`paste.warnings.${warning}`)} />}
+      {!warning && unusualRow && (
+        <Banner tone="warning" message={t("paste.unusualName", { name: unusualRow.displayName })} />
+      )}
       {blocker === "tooManyRows" && (
         <Banner
           tone="danger"

@@ -10,6 +10,7 @@ import { Text } from "../../common/Text";
 const FLAG_TONES = {
   duplicate: "warning",
   alreadyListed: "warning",
+  unusualName: "warning",
   nameTooLong: "danger",
   groupTooLong: "danger",
 } as const;
