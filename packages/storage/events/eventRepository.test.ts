@@ -18,6 +18,10 @@ async function createEntries(events = [lesson, otherLesson]) {
   return storage.entries;
 }
 
+function findTextsWith(entries, eventId) {
+  return [...entries].flat().filter((text) => text.includes(eventId));
+}
+
 describe("start-up", () => {
   it("lists every event after reading only the 16 index shards", async () => {
     const events = Array.from({ length: 300 }, (_, seed) =>
@@ -68,8 +72,10 @@ describe("writes", () => {
     expect(storage.writes).toHaveLength(1);
     expect(storage.writes[0].value?.length).toBeLessThan(64_000);
   });
+});
 
-  it("leaves no trace of a deleted event, even when a write follows the deletion", async () => {
+describe("deletion", () => {
+  it("leaves no trace when a write follows it", async () => {
     const { repository, entries, writeQueue } = await startRepository(await createEntries());
     const storedEvent = await repository.loadEvent(lessonId);
 
@@ -77,7 +83,43 @@ describe("writes", () => {
     await storedEvent?.saveConfig(renamedConfig);
     await writeQueue.waitForWrites();
 
-    expect([...entries].flat().filter((text) => text.includes(lessonId))).toEqual([]);
+    expect(findTextsWith(entries, lessonId)).toEqual([]);
+  });
+
+  it.each([
+    ["running", [lesson, otherLesson]],
+    ["queued", [otherLesson, lesson]],
+  ])("leaves no trace when the event's creation is still %s", async (_, events) => {
+    const { repository, entries, writeQueue } = await startRepository();
+    for (const data of events) repository.createEvent(createEventSnapshot(data));
+
+    void repository.deleteEvent(lessonId);
+    await writeQueue.waitForWrites();
+
+    expect(findTextsWith(entries, lessonId)).toEqual([]);
+  });
+
+  it("leaves no trace of a write that another repository queued under its prefix", async () => {
+    const { repository, entries, storage, writeQueue } = await startRepository(
+      await createEntries(),
+    );
+    repository.createEvent(createEventSnapshot(generateEventData({ seed: 3, now: NOW })));
+    void writeQueue.enqueue(() => storage.setItem(`event/${lessonId}/devices`, "tokens"));
+
+    await repository.deleteEvent(lessonId);
+    await writeQueue.waitForWrites();
+
+    expect(findTextsWith(entries, lessonId)).toEqual([]);
+  });
+
+  it("keeps an event that is restored under the same id before it completes", async () => {
+    const { repository, entries } = await startRepository(await createEntries());
+
+    void repository.deleteEvent(lessonId);
+    await repository.importEvent(createEventSnapshot(lesson));
+
+    const restarted = (await startRepository(entries)).repository;
+    expect((await restarted.loadEvent(lessonId))?.records).toHaveLength(60);
   });
 });
 
