@@ -44,7 +44,7 @@ test("a lesson has the same figures on screen, on the clipboard and in every exp
     await expect(page.getByText("7 lines copied")).toBeVisible();
 
     const text = await page.evaluate(() => navigator.clipboard.readText());
-    expect(text.split(/\r?\n/)).toEqual(["12.2", "", "8.7", "12.2", "3.5", "", "20.0"]);
+    expect(text.replaceAll("\r", "")).toBe("12.2\n\n8.7\n12.2\n3.5\n\n20.0\n");
   });
 
   await test.step("runner reports", async () => {

@@ -20,8 +20,11 @@ test("final results with ties, absences and marked runs", async ({ openApp, capt
 
   await getRankingRow(page, "Noah Cohen").click();
   await captureState(page, "results-detail-late");
-  await pressButton(page, /^[\d.]+ index$/);
+  await pressButton(page, "(best)");
   await captureState(page, "results-arithmetic");
+  await pressButton(page, "Close");
+  await pressButton(page, "over time");
+  await captureState(page, "results-penalty");
   await pressButton(page, "Close");
   await returnToRanking(page);
 
@@ -35,8 +38,8 @@ test("final results with ties, absences and marked runs", async ({ openApp, capt
   await returnToRanking(page);
 
   await pressButton(page, "Sort and filter");
-  await page.getByRole("radio", { name: "6B" }).click();
   await captureState(page, "results-options");
+  await page.getByRole("radio", { name: "6B" }).click();
   await pressButton(page, "Done");
   await pressButton(page, "Copy grades");
   await captureState(page, "results-copied");
@@ -77,6 +80,11 @@ for (const [lessonName, createLesson] of Object.entries(LESSONS)) {
     await captureState(page, `results-${lessonName}-courses`);
     await selectTab(page, "Charts");
     await captureState(page, `results-${lessonName}-charts`);
+    await page
+      .getByRole("img", { name: /, \d+ points$/ })
+      .nth(5)
+      .scrollIntoViewIfNeeded();
+    await captureState(page, `results-${lessonName}-points`);
   });
 }
 

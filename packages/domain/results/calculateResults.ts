@@ -2,7 +2,7 @@ import { groupBy, indexById, selectListed } from "../common";
 import type { EventData } from "../event";
 import { type Run, selectCountedRuns } from "../run";
 import type { Runner } from "../runner";
-import { selectActiveRuns } from "../timing";
+import { findActiveRun } from "../timing";
 import { calculateCourseResult } from "./courseResult";
 import { rankScores } from "./ranking";
 import type { Results } from "./resultTypes";
@@ -66,6 +66,6 @@ export function calculateResults(data: EventData): Results {
     bestTotalPoints: rankedResults[0]?.totalPoints ?? 0,
     presentRunnerCount: rankedResults.length,
     scoredRunCount: scoredRuns.length,
-    activeRunCount: selectActiveRuns(data.runs).length,
+    activeRunCount: runnersWithRuns.filter(({ allRuns }) => findActiveRun(allRuns)).length,
   };
 }

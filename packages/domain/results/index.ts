@@ -1,5 +1,5 @@
 export { calculateResults } from "./calculateResults";
 export { compareCoursesByValue } from "./choiceAnalysis";
 export { calculatePenalty, countOvertimeMinutes } from "./formulas";
-export { sortByListOrder } from "./ranking";
+export { hasTotals, isRankHighlighted, sortByListOrder } from "./ranking";
 export * from "./resultTypes";

@@ -1,6 +1,8 @@
 import { calculateGrade } from "./formulas";
 import type { RunnerResult, RunnerScore } from "./resultTypes";
 
+const MAX_HIGHLIGHTED_RANK = 3;
+
 function compareScores(a: RunnerScore, b: RunnerScore): number {
   return (
     b.totalPoints - a.totalPoints ||
@@ -29,4 +31,13 @@ export function rankScores(scores: readonly RunnerScore[], gradeMax: number): Ru
 /** Returns a copy in the order of the runner list, which the teacher reads as register order. */
 export function sortByListOrder(runnerResults: readonly RunnerResult[]): RunnerResult[] {
   return [...runnerResults].sort(compareListOrder);
+}
+
+export function isRankHighlighted({ rank, totalPoints }: RunnerResult): boolean {
+  return rank !== null && rank <= MAX_HIGHLIGHTED_RANK && totalPoints > 0;
+}
+
+/** False for an absent or excused runner with no scored run, whose zeros would read as a score. */
+export function hasTotals({ rank, scoredRuns }: RunnerResult): boolean {
+  return rank !== null || scoredRuns.length > 0;
 }

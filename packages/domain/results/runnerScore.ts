@@ -26,6 +26,7 @@ export function calculateRunnerScore(
 ): RunnerScore {
   const scoredRuns = scoreRuns(runs, context);
   const successfulRuns = scoredRuns.filter(isSuccess);
+  const areAllRunsScored = scoredRuns.length === runs.allRuns.length;
 
   let totalPoints = 0;
   let totalRunSec = 0;
@@ -56,7 +57,7 @@ export function calculateRunnerScore(
     strategicIndex: calculateStrategicIndex(totals),
     pointsByCourse: sumPointsByCourse(scoredRuns, context.courses),
     scoredRuns,
-    unscoredRuns: selectUnscoredRuns(runs, context),
+    unscoredRuns: areAllRunsScored ? [] : selectUnscoredRuns(runs, context),
     highestAttemptedCourseId: findHighestCourseId(scoredRuns),
     highestSuccessfulCourseId: findHighestCourseId(successfulRuns),
     suggestion: getSuggestion(scoredRuns, context.courses),

@@ -99,7 +99,7 @@ describe("buildPointsByRunnerChart", () => {
   const { rows } = buildPointsByRunnerChart(calculateResults(LESSON).runnerResults, SIZE);
 
   it("has a row for each ranked runner only", () => {
-    expect(rows.map(({ nameLabel }) => nameLabel.text)).toEqual(["Ana", "Leo"]);
+    expect(rows.map(({ runnerResult }) => runnerResult.runnerId)).toEqual(["ana", "leo"]);
   });
 
   it("scales bars to the runners' points", () => {

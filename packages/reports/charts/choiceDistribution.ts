@@ -48,7 +48,7 @@ function getBadgeWidth(label: string, fontSize: number): number {
   return Math.max(fontSize * 2, estimateTextWidth(label, fontSize) + fontSize);
 }
 
-function layOutColumns(
+function buildColumnChart(
   courseResults: readonly CourseResult[],
   { width, fontSize }: ChartSize,
   plotHeight: number,
@@ -82,7 +82,7 @@ function layOutColumns(
   return { width, height: badgeY + badgeHeight, bars };
 }
 
-function layOutRows(
+function buildRowChart(
   courseResults: readonly CourseResult[],
   { width, fontSize }: ChartSize,
 ): ChoiceDistributionChart {
@@ -128,6 +128,6 @@ export function buildChoiceDistributionChart(
     ({ course }) => getBadgeWidth(course.label, size.fontSize) < slotWidth,
   );
   return doLabelsFit
-    ? layOutColumns(courseResults, size, plotHeight)
-    : layOutRows(courseResults, size);
+    ? buildColumnChart(courseResults, size, plotHeight)
+    : buildRowChart(courseResults, size);
 }

@@ -26,8 +26,8 @@ function renderRect({ x, y, width, height }: ChartRect, className = ""): string 
 }
 
 /** The chart scales to the width of its container. */
-function renderSvg({ x, y, width, height }: ChartRect, fontSize: number, shapes: string[]): string {
-  return `<svg viewBox="${x} ${y} ${width} ${height}" width="100%" font-size="${fontSize}">${shapes.join("")}</svg>`;
+function renderSvg(width: number, height: number, fontSize: number, shapes: string[]): string {
+  return `<svg viewBox="0 0 ${width} ${height}" width="100%" font-size="${fontSize}">${shapes.join("")}</svg>`;
 }
 
 export function renderChoicePath(
@@ -37,7 +37,7 @@ export function renderChoicePath(
 ): string {
   const { width, height, plotX, levels, polylinePoints, markerRadius, markers } =
     buildChoicePathChart(scoredRuns, courses, size);
-  return renderSvg({ x: 0, y: 0, width, height }, size.fontSize, [
+  return renderSvg(width, height, size.fontSize, [
     ...levels.map(
       ({ y, label, pointsLabel }) =>
         `<path class="grid" d="M${plotX} ${y}H${width}"/>${renderText(label)}${renderText(pointsLabel, "muted")}`,
@@ -66,20 +66,21 @@ export function renderChoiceDistribution(
     const swatch = renderRect({ x: 0, y: 0, width: 10, height: 10 }, outcome);
     return `<svg width="10" height="10">${swatch}</svg><span>${outcomeLabels[outcome]}</span>`;
   });
-  const svg = renderSvg({ x: 0, y: 0, width, height }, size.fontSize, shapes);
+  const svg = renderSvg(width, height, size.fontSize, shapes);
   return `${svg}<div class="row legend">${legendItems.join("")}</div>`;
 }
 
-/** Returns one row for each ranked runner. Names are HTML text, which wraps where SVG text cannot. */
+/** Returns one row for each ranked runner. */
 export function renderPointsByRunnerRows(
   runnerResults: readonly RunnerResult[],
   size: ChartSize,
 ): string[] {
-  const { width, rowHeight, rows } = buildPointsByRunnerChart(runnerResults, size);
+  const { nameWidth, plotWidth, rowHeight, rows } = buildPointsByRunnerChart(runnerResults, size);
+  const nameStyle = `width:${(nameWidth / size.width) * 100}%`;
   return rows.map(({ runnerResult, bar, pointsLabel }) => {
-    const viewBox = { x: bar.x, y: 0, width: width - bar.x, height: rowHeight };
-    const svg = renderSvg(viewBox, size.fontSize, [renderRect(bar), renderText(pointsLabel)]);
+    const shapes = [renderRect(bar), renderText(pointsLabel)];
+    const svg = renderSvg(plotWidth, rowHeight, size.fontSize, shapes);
     const name = escapeHtml(runnerResult.runner.displayName);
-    return `<div class="row bar"><span style="width:${(bar.x / width) * 100}%">${name}</span><div class="fill">${svg}</div></div>`;
+    return `<div class="row bar"><span style="${nameStyle}">${name}</span><div class="fill">${svg}</div></div>`;
   });
 }

@@ -3,7 +3,7 @@ import type { HtmlDocument } from "@waypick/platform";
 
 import { createFileName } from "../fileName";
 import type { ReportInput } from "../reportInput";
-import { MISSING_FIGURE, type TextContext } from "../text";
+import type { TextContext } from "../text";
 import { renderChoiceDistribution, renderPointsByRunnerRows } from "./chartSvg";
 import { renderCourses } from "./courseSection";
 import { describeDateAndActivity, renderDocument } from "./document";
@@ -22,11 +22,10 @@ function renderSummary({ sessionLimitSec }: Event, { labels, results }: PdfConte
     renderStat(`${results.presentRunnerCount}/${results.runnerResults.length}`, labels.present),
     renderStat(String(results.scoredRunCount), labels.runs),
     renderStat(String(results.bestTotalPoints), labels.bestTotal),
-    renderStat(
-      sessionLimitSec === null ? MISSING_FIGURE : formatDuration(sessionLimitSec),
-      labels.sessionLimit,
-    ),
-    renderStat(`/${results.gradeMax}`, labels.gradeScale),
+    sessionLimitSec === null
+      ? ""
+      : renderStat(formatDuration(sessionLimitSec), labels.sessionLimit),
+    renderStat(String(results.gradeMax), labels.gradeMax),
   ];
   return `<div class="row stats">${stats.join("")}</div>`;
 }

@@ -36,6 +36,10 @@ describe("buildClassReport", () => {
     expect(text).toContain("– Zoé Girard 6C 40 3:20 12.00 8 s Excused");
   });
 
+  it("shows no zeros for an absent runner", () => {
+    expect(text).toContain("– Hugo Lambert 6B – – – – Absent");
+  });
+
   it("lists each course with its rule and its results", () => {
     expect(text).toContain("B 100 7:00 −10 per started minute over 6 6:13 80%");
   });

@@ -1,7 +1,7 @@
-import { formatDuration, type RunnerResult } from "@waypick/domain";
+import { formatDuration, hasTotals, type RunnerResult } from "@waypick/domain";
 
 import { estimateTextWidth } from "../charts/chartText";
-import { formatDecisionTime, formatGrade, formatIndex } from "../text";
+import { formatDecisionTime, formatGrade, formatIndex, MISSING_FIGURE } from "../text";
 import { renderTable, type TableColumn } from "./html";
 import type { PdfContext } from "./pdfContext";
 import { renderNameAndGroup, renderRank } from "./runnerParts";
@@ -37,6 +37,10 @@ function paginateRows(runnerResults: readonly RunnerResult[]): RunnerResult[][] 
   return pages;
 }
 
+function renderTotal(result: RunnerResult, text: string): string {
+  return hasTotals(result) ? text : MISSING_FIGURE;
+}
+
 function getColumns(context: PdfContext): TableColumn<RunnerResult>[] {
   const { labels, attendanceLabels, decimalSeparator, results } = context;
   return [
@@ -46,19 +50,20 @@ function getColumns(context: PdfContext): TableColumn<RunnerResult>[] {
       header: labels.points,
       widthPercent: 9,
       className: "number",
-      renderCell: ({ totalPoints }) => String(totalPoints),
+      renderCell: (result) => renderTotal(result, String(result.totalPoints)),
     },
     {
       header: labels.time,
       widthPercent: 10,
       className: "number",
-      renderCell: ({ totalRunSec }) => formatDuration(totalRunSec),
+      renderCell: (result) => renderTotal(result, formatDuration(result.totalRunSec)),
     },
     {
       header: labels.index,
       widthPercent: 9,
       className: "number",
-      renderCell: ({ strategicIndex }) => formatIndex(strategicIndex, decimalSeparator),
+      renderCell: (result) =>
+        renderTotal(result, formatIndex(result.strategicIndex, decimalSeparator)),
     },
     {
       header: labels.avgDecision,

@@ -1,14 +1,18 @@
-import { formatDuration, type Runner, type RunnerResult, type ScoredRun } from "@waypick/domain";
+import {
+  formatDuration,
+  isRankHighlighted,
+  type Runner,
+  type RunnerResult,
+  type ScoredRun,
+} from "@waypick/domain";
 
 import { formatDecisionTime, formatIndex, getOutcomeKey, MISSING_FIGURE } from "../text";
 import { escapeHtml, renderStat } from "./html";
 import type { PdfContext } from "./pdfContext";
 
-const PODIUM_RANK_COUNT = 3;
-
-export function renderRank({ rank, totalPoints }: RunnerResult): string {
-  const isOnPodium = rank !== null && rank <= PODIUM_RANK_COUNT && totalPoints > 0;
-  return `<span class="rank${isOnPodium ? " podium" : ""}">${rank ?? MISSING_FIGURE}</span>`;
+export function renderRank(result: RunnerResult): string {
+  const className = isRankHighlighted(result) ? "rank highlighted" : "rank";
+  return `<span class="${className}">${result.rank ?? MISSING_FIGURE}</span>`;
 }
 
 export function renderNameAndGroup({ displayName, group }: Runner): string {

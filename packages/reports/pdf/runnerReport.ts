@@ -1,4 +1,4 @@
-import type { RunnerResult } from "@waypick/domain";
+import { hasTotals, type RunnerResult } from "@waypick/domain";
 import type { HtmlDocument } from "@waypick/platform";
 
 import { createFileName } from "../fileName";
@@ -19,8 +19,9 @@ import { renderRunnerStats } from "./runnerParts";
 import { renderRuns } from "./runnerReportRuns";
 
 const CHART_WIDTH = 680;
-/** A chart's height grows with its course count and its font size. */
-const MAX_COURSE_COUNT_FOR_LARGE_CHART = 7;
+const MAX_CHART_FONT_SIZE = 13;
+/** A chart's height is proportional to its font size × its course count; this keeps it on the page. */
+const MAX_FONT_SIZE_SUM = 102;
 
 function renderSummary(result: RunnerResult, context: PdfContext): string {
   const { labels, attendanceLabels, decimalSeparator, results } = context;
@@ -30,7 +31,7 @@ function renderSummary(result: RunnerResult, context: PdfContext): string {
   const stats = [
     renderStat(gradeHtml, grade === null ? attendanceLabels[runner.attendance] : labels.grade),
     renderStat(rankText, labels.rank),
-    renderRunnerStats(result, context),
+    hasTotals(result) ? renderRunnerStats(result, context) : "",
   ];
   return `<div class="row stats">${stats.join("")}</div>`;
 }
@@ -43,7 +44,7 @@ function renderChoices(result: RunnerResult, context: PdfContext): string {
   const { labels, results } = context;
   if (result.scoredRuns.length === 0) return `<h2>${labels.runs}</h2><p>${labels.noRuns}</p>`;
 
-  const fontSize = results.courses.length <= MAX_COURSE_COUNT_FOR_LARGE_CHART ? 12 : 8.5;
+  const fontSize = Math.min(MAX_CHART_FONT_SIZE, MAX_FONT_SIZE_SUM / results.courses.length);
   const chart = renderChoicePath(result.scoredRuns, results.courses, {
     width: CHART_WIDTH,
     fontSize,

@@ -57,7 +57,8 @@ function renderRunList(result: RunnerResult, context: PdfContext): string {
           (scoredRun) => explainRunPoints(scoredRun, context).sentence,
         )
       : `<div class="dense">${renderTable(columns, scoredRuns)}</div>`;
-  return `${table}<p class="note method">${renderPointsByCourse(result, context)}</p>`;
+  const pointsByCourse = `<p class="fill note">${renderPointsByCourse(result, context)}</p>`;
+  return `${table}<div class="row total">${pointsByCourse}<b>${labels.total} ${result.totalPoints}</b></div>`;
 }
 
 /** "3 × 40 + 1 × 30": the number of runs at each score. */

@@ -47,6 +47,10 @@ describe("number text", () => {
     expect(formatPercent(2 / 3, ".")).toBe("67%");
   });
 
+  it("rounds half a percent up", () => {
+    expect(formatPercent(23 / 40, ".")).toBe("58%");
+  });
+
   it.each([
     [6.5, "7\u00a0s"],
     [59.6, "1:00"],
@@ -58,7 +62,15 @@ describe("number text", () => {
 
 describe("buildGradeColumn", () => {
   it("lists grades in list order, with an empty line for an absent or excused runner", () => {
-    expect(buildGradeColumn(results.runnerResults, ",")).toBe("12,2\n\n8,7\n12,2\n3,5\n\n20,0");
+    expect(buildGradeColumn(results.runnerResults, ",")).toBe("12,2\n\n8,7\n12,2\n3,5\n\n20,0\n");
+  });
+
+  it("keeps the empty line of a first and a last runner without a grade", () => {
+    const rows = ["Hugo Lambert", "Mia Jensen", "Zoé Girard"].map((name) =>
+      findResult(input, name),
+    );
+
+    expect(buildGradeColumn(rows, ".")).toBe("\n3.5\n\n");
   });
 });
 

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { createFakeAdapters, createLiveLesson, createReferenceLesson } from "@waypick/fakes";
+import {
+  createFakeAdapters,
+  createLiveLesson,
+  createReferenceLesson,
+  createTestId,
+} from "@waypick/fakes";
 
 import { pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
 
@@ -47,7 +52,7 @@ it("applies a switched separator to the preview and the file", async () => {
   const { output } = await openExport();
 
   await pressButton(/One row per runner/, "radio");
-  await pressButton("15,3 and semicolons", "radio");
+  await pressButton("Comma (15,3)", "radio");
   await pressButton("Share CSV");
 
   expect(screen.getByText("20,0")).toBeOnTheScreen();
@@ -58,6 +63,15 @@ it("warns that results are provisional while runners are out", async () => {
   await openExport({ data: createLiveLesson(TEST_NOW) });
 
   expect(screen.getByText(/grades may still change/)).toBeOnTheScreen();
+});
+
+it("links to To check while a run is in doubt", async () => {
+  const data = createReferenceLesson();
+  data.runs.push({ ...data.runs[2], id: createTestId(20_000) });
+
+  await openExport({ data });
+
+  expect(screen.getByRole("button", { name: /to check/i })).toBeOnTheScreen();
 });
 
 it("ignores a second press while a file is being prepared", async () => {

@@ -11,6 +11,7 @@ import { Screen } from "../common/Screen";
 import { ScreenFooter } from "../common/ScreenFooter";
 import { ScreenHeader } from "../common/ScreenHeader";
 import { useLayout } from "../common/useLayout";
+import { ConflictBanner } from "../conflicts/ConflictBanner";
 import { HostEventLoader } from "../events/HostEventLoader";
 import { ExportErrorBanner } from "./ExportErrorBanner";
 import { ExportPreview } from "./ExportPreview";
@@ -38,6 +39,7 @@ function ExportContent({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
       <View className={`flex-1 flex-row ${isTwoPane ? "px-2" : "px-0"}`}>
         <View className={isTwoPane ? "w-[460px]" : "flex-1"}>
           <ScrollView contentContainerClassName="w-full max-w-[720px] gap-5 self-center px-4 py-2">
+            <ConflictBanner hostEvent={hostEvent} />
             {activeRunCount > 0 && (
               <Banner
                 tone="warning"

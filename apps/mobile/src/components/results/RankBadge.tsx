@@ -1,4 +1,4 @@
-import type { RunnerResult } from "@waypick/domain";
+import { isRankHighlighted, type RunnerResult } from "@waypick/domain";
 import { MISSING_FIGURE } from "@waypick/reports";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -6,21 +6,19 @@ import { View } from "react-native";
 import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 
-const MAX_HIGHLIGHTED_RANK = 3;
 const TEXT_HEIGHT = 22;
 const PADDING = 5;
 
 export function RankBadge({ result }: { result: RunnerResult }): ReactElement {
-  const { rank, totalPoints } = result;
   const diameter = TEXT_HEIGHT * useLayout().fontScale + 2 * PADDING;
-  const isHighlighted = rank !== null && rank <= MAX_HIGHLIGHTED_RANK && totalPoints > 0;
+  const isHighlighted = isRankHighlighted(result);
   return (
     <View
       className={`items-center justify-center rounded-full ${isHighlighted ? "bg-accent-bright" : "bg-transparent"}`}
       style={{ minWidth: diameter, height: diameter }}
     >
       <Text weight="semibold" color={isHighlighted ? "onAccent" : "foreground"}>
-        {rank ?? MISSING_FIGURE}
+        {result.rank ?? MISSING_FIGURE}
       </Text>
     </View>
   );

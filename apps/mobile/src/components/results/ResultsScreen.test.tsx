@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { calculateResults } from "@waypick/domain";
 import { createReferenceLesson, createTestId, generateEventData } from "@waypick/fakes";
 
@@ -90,7 +90,7 @@ describe("Ranking", () => {
 
     await pressButton("Copy grades");
 
-    expect(platform.output.clipboardText).toBe("3.5\n\n20.0");
+    expect(platform.output.clipboardText).toBe("3.5\n\n20.0\n");
   });
 
   it("reports a failed copy", async () => {
@@ -139,6 +139,30 @@ describe("Ranking", () => {
 
     expect(screen.getByRole("heading", { name: "Mia Jensen" })).toBeOnTheScreen();
     expect(getRankingRows()).toHaveLength(7);
+  });
+
+  it("exposes the selected row's state on a tablet", async () => {
+    await openResults(createReferenceLesson(), { size: TABLET });
+
+    await pressButton(/^Mia Jensen,/);
+
+    expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName(/^Mia Jensen,/);
+  });
+
+  it("keeps the run editor open when a tablet rotates to portrait", async () => {
+    await openResults(createReferenceLesson(), { size: TABLET });
+    await pressButton("Add a run");
+
+    act(() => setWindowSize({ width: TABLET.height, height: TABLET.width }));
+
+    expect(screen.getByRole("heading", { name: "Add a missed run" })).toBeOnTheScreen();
+  });
+
+  it("hides a row's bare figures from screen readers", async () => {
+    await openResults();
+
+    expect(screen.queryByText("20.0")).toBeNull();
+    expect(screen.getByText("20.0", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it("computes nothing while covered, and catches up when uncovered", async () => {
@@ -218,7 +242,7 @@ describe("Runner detail", () => {
   });
 
   it.each([
-    ["grade", /^Grade 20.0/, "230 ÷ 230 × 20 = 20.0"],
+    ["grade", /20.0 \/ 20/, "230 ÷ 230 × 20 = 20.0"],
     ["index", /^index$/, "230 ÷ (1115 s ÷ 60) × 2/3 = 8.25"],
     ["penalty", /−10 over time/, "100 − 1 × 10 = 90"],
   ])("shows the arithmetic of the %s", async (_figure, buttonName, expectedFormula) => {

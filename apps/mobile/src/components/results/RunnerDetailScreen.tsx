@@ -1,6 +1,7 @@
+import { hasTotals } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import UserX from "lucide-react-native/icons/user-x";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -10,6 +11,7 @@ import { Screen } from "../common/Screen";
 import { ScreenFooter } from "../common/ScreenFooter";
 import { ScreenHeader } from "../common/ScreenHeader";
 import { HostEventLoader } from "../events/HostEventLoader";
+import { RunEditorSheet, type RunEditorTarget } from "../runEditor/RunEditorSheet";
 import { RunnerActions } from "./detail/RunnerActions";
 import { RunnerCards } from "./detail/RunnerCards";
 import { ProvisionalBanner } from "./ProvisionalBanner";
@@ -21,6 +23,7 @@ function RunnerDetail({ hostEvent, runnerId }: RunnerDetailProps): ReactElement 
   const { t } = useTranslation(["results", "common"]);
   const { results } = useResults(hostEvent);
   const result = results.runnerResults.find((candidate) => candidate.runnerId === runnerId);
+  const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
   const help = t("help.detail", { returnObjects: true });
 
   if (!result) {
@@ -37,7 +40,7 @@ function RunnerDetail({ hostEvent, runnerId }: RunnerDetailProps): ReactElement 
     rank === null
       ? t(`common:attendance.${runner.attendance}`)
       : t("detail.rank", { rank, runnerCount: results.presentRunnerCount }),
-    runner.attendance !== "absent" && t("common:pointCount", { count: totalPoints }),
+    hasTotals(result) && t("common:pointCount", { count: totalPoints }),
     runner.group,
   ];
 
@@ -50,11 +53,18 @@ function RunnerDetail({ hostEvent, runnerId }: RunnerDetailProps): ReactElement 
       />
       <ScrollView contentContainerClassName="w-full max-w-[720px] gap-2.5 self-center px-4 pt-1 pb-2">
         <ProvisionalBanner activeRunCount={results.activeRunCount} />
-        <RunnerCards hostEvent={hostEvent} results={results} result={result} />
+        <RunnerCards results={results} result={result} onEdit={setEditorTarget} />
       </ScrollView>
-      <ScreenFooter>
-        <RunnerActions hostEvent={hostEvent} runner={runner} />
-      </ScreenFooter>
+      {runner.attendance !== "absent" && (
+        <ScreenFooter>
+          <RunnerActions hostEvent={hostEvent} runner={runner} onEdit={setEditorTarget} />
+        </ScreenFooter>
+      )}
+      <RunEditorSheet
+        hostEvent={hostEvent}
+        target={editorTarget}
+        onClose={() => setEditorTarget(null)}
+      />
     </Screen>
   );
 }

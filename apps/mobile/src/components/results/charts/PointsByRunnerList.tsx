@@ -1,11 +1,17 @@
 import type { RunnerResult } from "@waypick/domain";
-import { buildPointsByRunnerChart, type PointsByRunnerRow } from "@waypick/reports";
+import {
+  buildPointsByRunnerChart,
+  type PointsByRunnerChart,
+  type PointsByRunnerRow,
+} from "@waypick/reports";
 import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { useThemeColors } from "../../../theme/ThemeProvider";
+import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
 import { CardListItem } from "../CardListItem";
 import { CardTitle } from "../CardTitle";
 import { ChartLabel } from "./ChartLabel";
@@ -14,21 +20,25 @@ import { useChartSize } from "./useChartSize";
 /** The card's padding and border, on both sides. */
 const CARD_INSET = 34;
 
-type PointsBarProps = { row: PointsByRunnerRow; width: number; height: number; fontSize: number };
+type PointsBarProps = { row: PointsByRunnerRow; chart: PointsByRunnerChart; fontSize: number };
 
-const PointsBar = memo(function PointsBar({
-  row,
-  width,
-  height,
-  fontSize,
-}: PointsBarProps): ReactElement {
+const PointsBar = memo(function PointsBar({ row, chart, fontSize }: PointsBarProps): ReactElement {
   const { t } = useTranslation();
   const { runner, totalPoints } = row.runnerResult;
   const label = `${runner.displayName}, ${t("pointCount", { count: totalPoints })}`;
+  const isNameAboveBar = chart.nameWidth === 0;
   return (
-    <View accessible role="img" aria-label={label} className="px-4">
-      <Svg width={width} height={height}>
-        <ChartLabel label={row.nameLabel} fontSize={fontSize} />
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className={`px-4 ${isNameAboveBar ? "flex-col" : "flex-row items-center"}`}
+    >
+      {/* Not SVG text: Android draws that glyph by glyph, which garbles Arabic or Hebrew. */}
+      <Text size="small" numberOfLines={2} className={isNameAboveBar ? "" : "flex-1 py-0.5 pr-2"}>
+        {runner.displayName}
+      </Text>
+      <Svg width={chart.plotWidth} height={chart.rowHeight}>
         <Rect {...row.bar} rx={4} fill={useThemeColors().accent} />
         <ChartLabel label={row.pointsLabel} fontSize={fontSize} weight="bold" />
       </Svg>
@@ -49,7 +59,11 @@ export function PointsByRunnerList({
 }: PointsByRunnerListProps): ReactElement {
   const { t } = useTranslation("results");
   const { size, onLayout } = useChartSize(CARD_INSET);
-  const chart = useMemo(() => buildPointsByRunnerChart(runnerResults, size), [runnerResults, size]);
+  const maxNameWidthRatio = useLayout().isLargeText ? 0 : undefined;
+  const chart = useMemo(
+    () => buildPointsByRunnerChart(runnerResults, size, maxNameWidthRatio),
+    [runnerResults, size, maxNameWidthRatio],
+  );
 
   return (
     <FlatList
@@ -70,7 +84,7 @@ export function PointsByRunnerList({
       }
       renderItem={({ item }) => (
         <CardListItem isFirst={false} isLast={false}>
-          <PointsBar row={item} height={chart.rowHeight} {...size} />
+          <PointsBar row={item} chart={chart} fontSize={size.fontSize} />
         </CardListItem>
       )}
       ListFooterComponent={

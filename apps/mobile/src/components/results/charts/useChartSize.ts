@@ -7,8 +7,6 @@ import { useLayout } from "../../common/useLayout";
 
 /** A chart's width on a common phone, used until the first layout. */
 const INITIAL_WIDTH = 324;
-/** Past this, the labels would leave a phone no room for the plot. */
-const MAX_FONT_SCALE = 1.5;
 
 /** Pass `onLayout` to the view whose width, less `horizontalInset`, the chart fills. */
 export function useChartSize(horizontalInset = 0): {
@@ -17,7 +15,8 @@ export function useChartSize(horizontalInset = 0): {
 } {
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const [baseFontSize = 0] = tokens.textSizes.small;
-  const fontSize = baseFontSize * Math.min(useLayout().fontScale, MAX_FONT_SCALE);
+  // SVG text ignores the system's font scale.
+  const fontSize = baseFontSize * useLayout().fontScale;
 
   return {
     size: useMemo(() => ({ width, fontSize }), [width, fontSize]),

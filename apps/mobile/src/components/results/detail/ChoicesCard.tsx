@@ -13,7 +13,7 @@ import { Text } from "../../common/Text";
 import { useTextContext } from "../../export/useTextContext";
 import { CardTitle } from "../CardTitle";
 import { ChoicePathChart } from "../charts/ChoicePathChart";
-import type { RunnerCardProps } from "./runnerDetailProps";
+import type { RunnerCardProps } from "./runnerCardProps";
 
 const SUGGESTION_STYLES = {
   tooFewRuns: { tone: "neutral", icon: Info },

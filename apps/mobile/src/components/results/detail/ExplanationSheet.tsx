@@ -1,24 +1,21 @@
-import type { Explanation } from "@waypick/reports";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "../../common/Button";
 import { Sheet } from "../../common/Sheet";
-import { Text } from "../../common/Text";
 
 type ExplanationSheetProps = {
   title: string;
   runnerName: string;
-  explanation: Explanation;
   onClose: () => void;
+  children: ReactNode;
 };
 
 export function ExplanationSheet({
   title,
   runnerName,
-  explanation,
   onClose,
+  children,
 }: ExplanationSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -28,14 +25,7 @@ export function ExplanationSheet({
       onClose={onClose}
       footer={<Button variant="secondary" label={t("actions.close")} onPress={onClose} />}
     >
-      {explanation.formula !== null && (
-        <View className="rounded-card bg-background px-3 py-5">
-          <Text size="title" weight="bold" className="text-center">
-            {explanation.formula}
-          </Text>
-        </View>
-      )}
-      <Text color="secondary">{explanation.sentence}</Text>
+      {children}
     </Sheet>
   );
 }

@@ -6,74 +6,76 @@ import {
   formatGrade,
   formatIndex,
 } from "@waypick/reports";
+import Calculator from "lucide-react-native/icons/calculator";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Card } from "../../common/Card";
+import { Icon } from "../../common/Icon";
 import { Stat } from "../../common/Stat";
 import { Text } from "../../common/Text";
 import { useTextContext } from "../../export/useTextContext";
+import { ExplanationCard } from "./ExplanationCard";
 import { ExplanationSheet } from "./ExplanationSheet";
-import type { RunnerCardProps } from "./runnerDetailProps";
+import type { RunnerCardProps } from "./runnerCardProps";
 
-/** Marks a caption whose figure opens its arithmetic. */
-const LINK_CLASS_NAME = "underline decoration-dotted";
-
+/** The whole card is one button, which opens the arithmetic of the grade and of the index. */
 export function GradeCard({ results, result }: RunnerCardProps): ReactElement {
   const { t } = useTranslation("results");
   const textContext = useTextContext();
-  const [explainedFigure, setExplainedFigure] = useState<"grade" | "index" | null>(null);
-  const grade = formatGrade(result.grade, textContext.decimalSeparator);
-  const formula = describeGradeFormula(result, results, textContext);
-  const index = formatIndex(result.strategicIndex, textContext.decimalSeparator);
+  const { decimalSeparator } = textContext;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <Card className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-2 px-4 pt-2.5 pb-3.5">
+    <Card>
       <Pressable
         role="button"
-        aria-label={`${t("explanation.grade")} ${grade} / ${results.gradeMax}, ${formula}`}
         accessibilityHint={t("explanation.hint")}
-        onPress={() => setExplainedFigure("grade")}
-        className="max-w-full active:opacity-60"
+        onPress={() => setIsSheetOpen(true)}
+        className="px-4 active:opacity-60"
       >
-        <Text size="display" weight="bold">
-          {grade}
-          <Text size="heading" color="secondary">{` / ${results.gradeMax}`}</Text>
-        </Text>
-        <Text size="small" color="secondary" className={LINK_CLASS_NAME}>
-          {formula}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 py-2.5">
+          <Text size="display" weight="bold">
+            {formatGrade(result.grade, decimalSeparator)}
+            <Text size="heading" color="secondary">{` / ${results.gradeMax}`}</Text>
+          </Text>
+          <View className="max-w-full flex-row flex-wrap gap-x-4">
+            <Stat
+              value={formatIndex(result.strategicIndex, decimalSeparator)}
+              label={t("detail.index")}
+            />
+            <Stat
+              value={formatDecisionTime(result.avgDecisionSec)}
+              label={t("detail.avgDecision")}
+            />
+          </View>
+        </View>
+        <View className="flex-row items-center gap-2 border-border border-t py-2.5">
+          <Icon glyph={Calculator} size={18} color="secondary" />
+          <Text size="small" weight="medium" className="flex-1">
+            {describeGradeFormula(result, results, textContext)}
+          </Text>
+          <Icon glyph={ChevronRight} size={18} color="secondary" />
+        </View>
       </Pressable>
 
-      <View className="max-w-full flex-row flex-wrap gap-x-5">
-        <Pressable
-          role="button"
-          accessibilityHint={t("explanation.hint")}
-          onPress={() => setExplainedFigure("index")}
-          className="min-w-11 active:opacity-60"
-        >
-          <Text size="figure" weight="bold">
-            {index}
-          </Text>
-          <Text size="small" color="secondary" className={LINK_CLASS_NAME}>
-            {t("detail.index")}
-          </Text>
-        </Pressable>
-        <Stat value={formatDecisionTime(result.avgDecisionSec)} label={t("detail.avgDecision")} />
-      </View>
-
-      {explainedFigure !== null && (
+      {isSheetOpen && (
         <ExplanationSheet
-          title={t(`explanation.${explainedFigure}`)}
+          title={t("explanation.figures")}
           runnerName={result.runner.displayName}
-          explanation={
-            explainedFigure === "grade"
-              ? explainGrade(result, results, textContext)
-              : explainIndex(result, textContext)
-          }
-          onClose={() => setExplainedFigure(null)}
-        />
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <ExplanationCard
+            title={t("explanation.grade")}
+            explanation={explainGrade(result, results, textContext)}
+          />
+          <ExplanationCard
+            title={t("explanation.index")}
+            explanation={explainIndex(result, textContext)}
+          />
+        </ExplanationSheet>
       )}
     </Card>
   );

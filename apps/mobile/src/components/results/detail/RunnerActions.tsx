@@ -2,20 +2,19 @@ import type { Runner } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import FileText from "lucide-react-native/icons/file-text";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../common/Button";
 import { ButtonRow } from "../../common/ButtonRow";
 import { ExportErrorBanner } from "../../export/ExportErrorBanner";
 import { useShareRunnerReport } from "../../export/useShareRunnerReport";
-import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
+import type { OpenRunEditor } from "./runnerCardProps";
 
-type RunnerActionsProps = { hostEvent: HostEvent; runner: Runner };
+type RunnerActionsProps = { hostEvent: HostEvent; runner: Runner; onEdit: OpenRunEditor };
 
-export function RunnerActions({ hostEvent, runner }: RunnerActionsProps): ReactElement {
+export function RunnerActions({ hostEvent, runner, onEdit }: RunnerActionsProps): ReactElement {
   const { t } = useTranslation("results");
-  const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
   const { status, shareRunnerReport } = useShareRunnerReport(hostEvent);
   return (
     <>
@@ -25,8 +24,7 @@ export function RunnerActions({ hostEvent, runner }: RunnerActionsProps): ReactE
           variant="secondary"
           icon={Plus}
           label={t("detail.addRun")}
-          isDisabled={runner.attendance === "absent"}
-          onPress={() => setEditorTarget({ runnerId: runner.id })}
+          onPress={() => onEdit({ runnerId: runner.id })}
         />
         <Button
           variant="secondary"
@@ -36,11 +34,6 @@ export function RunnerActions({ hostEvent, runner }: RunnerActionsProps): ReactE
           onPress={() => shareRunnerReport(runner.id)}
         />
       </ButtonRow>
-      <RunEditorSheet
-        hostEvent={hostEvent}
-        target={editorTarget}
-        onClose={() => setEditorTarget(null)}
-      />
     </>
   );
 }

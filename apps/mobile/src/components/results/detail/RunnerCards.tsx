@@ -1,23 +1,20 @@
-import type { HostEvent } from "@waypick/sync";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
 import { AbsentCard } from "./AbsentCard";
 import { ChoicesCard } from "./ChoicesCard";
 import { GradeCard } from "./GradeCard";
 import { PointsByCourseCard } from "./PointsByCourseCard";
-import type { RunnerCardProps } from "./runnerDetailProps";
+import type { OpenRunEditor, RunnerCardProps } from "./runnerCardProps";
 import { ScoredRunsCard } from "./ScoredRunsCard";
 import { UnscoredRunsCard } from "./UnscoredRunsCard";
 
 /** A runner's detail, for its own screen or the tablet's second pane. The parent spaces the cards. */
 export function RunnerCards({
-  hostEvent,
   results,
   result,
-}: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
-  const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
-  const openEditor = (runId: string): void => setEditorTarget({ runId });
+  onEdit,
+}: RunnerCardProps & { onEdit: OpenRunEditor }): ReactElement {
+  const openEditor = (runId: string): void => onEdit({ runId });
   const { runner, scoredRuns, unscoredRuns } = result;
   return (
     <>
@@ -34,11 +31,6 @@ export function RunnerCards({
         <UnscoredRunsCard unscoredRuns={unscoredRuns} onFix={openEditor} />
       )}
       {scoredRuns.length > 0 && <PointsByCourseCard result={result} />}
-      <RunEditorSheet
-        hostEvent={hostEvent}
-        target={editorTarget}
-        onClose={() => setEditorTarget(null)}
-      />
     </>
   );
 }

@@ -8,22 +8,26 @@ import { useLayout } from "../../common/useLayout";
 import { RankBadge } from "../RankBadge";
 import { RunnerActions } from "./RunnerActions";
 import { RunnerCards } from "./RunnerCards";
-import type { RunnerCardProps } from "./runnerDetailProps";
+import type { OpenRunEditor, RunnerCardProps } from "./runnerCardProps";
 
-export function RunnerPane({
-  hostEvent,
-  results,
-  result,
-}: RunnerCardProps & { hostEvent: HostEvent }): ReactElement {
+type RunnerPaneProps = RunnerCardProps & { hostEvent: HostEvent; onEdit: OpenRunEditor };
+
+export function RunnerPane({ hostEvent, results, result, onEdit }: RunnerPaneProps): ReactElement {
   const { isLargeText } = useLayout();
   // The cards mount in a second render, so that the ranking's first frame does not wait for them.
   const shouldRenderCards = useDeferredValue(true, false);
-  const { displayName, group } = result.runner;
+  const { displayName, group, attendance } = result.runner;
   return (
     <View className={`gap-2.5 pt-1 pr-4 pb-3 ${isLargeText ? "w-1/2" : "w-[35%]"}`}>
       <View className="min-h-11 flex-row items-center gap-2.5">
         <RankBadge result={result} />
-        <Text role="heading" size="figure" weight="semibold" numberOfLines={2} className="flex-1">
+        <Text
+          role="heading"
+          size="figure"
+          weight="semibold"
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >
           {displayName}
         </Text>
         {group !== null && (
@@ -33,15 +37,16 @@ export function RunnerPane({
         )}
       </View>
       <ScrollView key={`cards-${result.runnerId}`} contentContainerClassName="gap-2.5">
-        {shouldRenderCards && (
-          <RunnerCards hostEvent={hostEvent} results={results} result={result} />
-        )}
+        {shouldRenderCards && <RunnerCards results={results} result={result} onEdit={onEdit} />}
       </ScrollView>
-      <RunnerActions
-        key={`actions-${result.runnerId}`}
-        hostEvent={hostEvent}
-        runner={result.runner}
-      />
+      {attendance !== "absent" && (
+        <RunnerActions
+          key={`actions-${result.runnerId}`}
+          hostEvent={hostEvent}
+          runner={result.runner}
+          onEdit={onEdit}
+        />
+      )}
     </View>
   );
 }

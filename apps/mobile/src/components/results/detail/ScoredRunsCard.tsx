@@ -7,7 +7,9 @@ import { Pressable, View } from "react-native";
 import { Card } from "../../common/Card";
 import { Text } from "../../common/Text";
 import { useTextContext } from "../../export/useTextContext";
+import { CardTitle } from "../CardTitle";
 import { CourseSummary } from "../CourseSummary";
+import { ExplanationCard } from "./ExplanationCard";
 import { ExplanationSheet } from "./ExplanationSheet";
 import { RunMarks } from "./RunMarks";
 import { RunRow } from "./RunRow";
@@ -44,7 +46,13 @@ export function ScoredRunsCard({ result, onFix }: ScoredRunsCardProps): ReactEle
   const explainedRun = result.scoredRuns.find(({ run }) => run.id === explainedRunId);
 
   return (
-    <Card>
+    <Card className="pb-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4 pt-3.5 pb-1">
+        <CardTitle>{t("detail.runs")}</CardTitle>
+        <Text size="small" color="secondary">
+          {t("detail.runsHint")}
+        </Text>
+      </View>
       {result.scoredRuns.map((scoredRun, index) => (
         <RunRow
           key={scoredRun.run.id}
@@ -78,9 +86,10 @@ export function ScoredRunsCard({ result, onFix }: ScoredRunsCardProps): ReactEle
             points: t("common:pointCount", { count: explainedRun.points }),
           })}
           runnerName={result.runner.displayName}
-          explanation={explainRunPoints(explainedRun, textContext)}
           onClose={() => setExplainedRunId(null)}
-        />
+        >
+          <ExplanationCard explanation={explainRunPoints(explainedRun, textContext)} />
+        </ExplanationSheet>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { hasTotals } from "@waypick/domain";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
@@ -17,9 +18,9 @@ const RankingListRow = memo(function RankingListRow({
   onSelect,
 }: RankingRowProps): ReactElement {
   const { t } = useTranslation("results");
-  const { figures, attendanceLabel, hasFigures, accessibilityLabel } = useRankingRowText(result);
+  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
   const { isLargeText } = useLayout();
-  const summary = hasFigures && (
+  const summary = hasTotals(result) && (
     <Text size="small" color="secondary">
       {t("ranking.summary", figures)}
     </Text>
@@ -59,11 +60,17 @@ export function RankingList({
   selectedRunnerId,
   onSelect,
 }: RankingProps): ReactElement {
+  const { t } = useTranslation("results");
   return (
     <FlatList
       {...RANKING_LIST_PROPS}
       data={rows}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        <Text size="small" color="secondary" className="px-4 pt-3 text-center">
+          {t("ranking.hint")}
+        </Text>
+      }
       contentContainerClassName="px-4 pb-3"
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>

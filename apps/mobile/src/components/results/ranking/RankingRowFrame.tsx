@@ -24,7 +24,7 @@ export function RankingRowFrame({
       <View aria-hidden className={className}>
         {children}
       </View>
-      <PressOverlay label={label} onPress={onPress} />
+      <PressOverlay label={label} isSelected={isSelected} onPress={onPress} />
     </View>
   );
 }

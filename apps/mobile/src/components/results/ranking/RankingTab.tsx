@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useRootNavigation } from "../../../routes";
 import { useLayout } from "../../common/useLayout";
+import { RunEditorSheet, type RunEditorTarget } from "../../runEditor/RunEditorSheet";
 import { RunnerPane } from "../detail/RunnerPane";
 import { ResultsNotices } from "../ResultsNotices";
 import type { ResultsTabProps } from "../resultsTabProps";
@@ -21,6 +22,8 @@ export function RankingTab({ hostEvent, results }: ResultsTabProps): ReactElemen
   const [selectedRunnerId, setSelectedRunnerId] = useState(view.rows[0]?.runnerId);
   const selectedResult = view.rows.find(({ runnerId }) => runnerId === selectedRunnerId);
   const paneResult = isTwoPane ? (selectedResult ?? view.rows[0]) : undefined;
+  // The editor is outside the pane, so that a rotation to portrait keeps what was typed.
+  const [editorTarget, setEditorTarget] = useState<RunEditorTarget | null>(null);
 
   const selectRunner = useCallback(
     (runnerId: string) => {
@@ -46,7 +49,19 @@ export function RankingTab({ hostEvent, results }: ResultsTabProps): ReactElemen
           }
         />
       </View>
-      {paneResult && <RunnerPane hostEvent={hostEvent} results={results} result={paneResult} />}
+      {paneResult && (
+        <RunnerPane
+          hostEvent={hostEvent}
+          results={results}
+          result={paneResult}
+          onEdit={setEditorTarget}
+        />
+      )}
+      <RunEditorSheet
+        hostEvent={hostEvent}
+        target={editorTarget}
+        onClose={() => setEditorTarget(null)}
+      />
     </View>
   );
 }

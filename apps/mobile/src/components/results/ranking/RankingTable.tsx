@@ -1,3 +1,4 @@
+import { hasTotals } from "@waypick/domain";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
@@ -6,27 +7,30 @@ import { Card } from "../../common/Card";
 import { Chip } from "../../common/Chip";
 import { SectionLabel } from "../../common/SectionLabel";
 import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
 import { RankBadge } from "../RankBadge";
 import { ChoiceChips } from "./ChoiceChips";
 import { RankingRowFrame } from "./RankingRowFrame";
 import { RANKING_LIST_PROPS, type RankingProps, type RankingRowProps } from "./rankingProps";
 import { useRankingRowText } from "./useRankingRowText";
 
+/** `width` is at a font scale of 1. Columns without one share the remaining space. */
 const COLUMNS = [
-  { name: "rank", className: "w-12 items-start" },
-  { name: "runner", className: "flex-[4]" },
-  { name: "choices", className: "flex-[5]" },
-  { name: "points", className: "w-14 items-end" },
-  { name: "time", className: "w-18 items-end" },
-  { name: "index", className: "w-14 items-end" },
-  { name: "grade", className: "w-16 items-end" },
+  { name: "rank", width: 44, className: "items-start" },
+  { name: "runner", width: null, className: "flex-[4]" },
+  { name: "choices", width: null, className: "flex-[5]" },
+  { name: "points", width: 56, className: "items-end" },
+  { name: "time", width: 72, className: "items-end" },
+  { name: "index", width: 56, className: "items-end" },
+  { name: "grade", width: 60, className: "items-end" },
 ] as const;
 
 type ColumnName = (typeof COLUMNS)[number]["name"];
 
 function Cells({ renderCell }: { renderCell: (name: ColumnName) => ReactNode }): ReactNode {
-  return COLUMNS.map(({ name, className }) => (
-    <View key={name} className={className}>
+  const { fontScale } = useLayout();
+  return COLUMNS.map(({ name, width, className }) => (
+    <View key={name} className={className} style={width !== null && { width: width * fontScale }}>
       {renderCell(name)}
     </View>
   ));
@@ -37,7 +41,7 @@ const RankingTableRow = memo(function RankingTableRow({
   isSelected,
   onSelect,
 }: RankingRowProps): ReactElement {
-  const { figures, attendanceLabel, hasFigures, accessibilityLabel } = useRankingRowText(result);
+  const { figures, attendanceLabel, accessibilityLabel } = useRankingRowText(result);
   const cells: Record<ColumnName, ReactNode> = {
     rank: <RankBadge result={result} />,
     runner: (
@@ -53,9 +57,9 @@ const RankingTableRow = memo(function RankingTableRow({
         </View>
       </View>
     ),
-    points: hasFigures && <Text weight="bold">{figures.points}</Text>,
-    time: hasFigures && <Text>{figures.time}</Text>,
-    index: hasFigures && <Text>{figures.index}</Text>,
+    points: hasTotals(result) && <Text weight="bold">{figures.points}</Text>,
+    time: hasTotals(result) && <Text>{figures.time}</Text>,
+    index: hasTotals(result) && <Text>{figures.index}</Text>,
     grade: (
       <Text size="heading" weight="bold">
         {figures.grade}

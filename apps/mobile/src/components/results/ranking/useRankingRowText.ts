@@ -8,8 +8,6 @@ type RankingRowText = {
   figures: { points: number; time: string; index: string; grade: string };
   /** "Absent" or "Excused"; null for a present runner. */
   attendanceLabel: string | null;
-  /** False for an absent or excused runner with no run, whose zeros would mislead. */
-  hasFigures: boolean;
   accessibilityLabel: string;
 };
 
@@ -27,14 +25,8 @@ export function useRankingRowText(result: RunnerResult): RankingRowText {
 
   if (rank === null) {
     const attendanceLabel = t(`common:attendance.${runner.attendance}`);
-    const hasFigures = result.scoredRuns.length > 0;
-    return {
-      figures,
-      attendanceLabel,
-      hasFigures,
-      accessibilityLabel: `${name}, ${attendanceLabel}`,
-    };
+    return { figures, attendanceLabel, accessibilityLabel: `${name}, ${attendanceLabel}` };
   }
   const accessibilityLabel = t("ranking.rowLabel", { name, rank, ...figures });
-  return { figures, attendanceLabel: null, hasFigures: true, accessibilityLabel };
+  return { figures, attendanceLabel: null, accessibilityLabel };
 }
