@@ -119,15 +119,10 @@ export async function loadEventRepository(context: StorageContext): Promise<Even
       return isImported;
     },
 
-    deleteEvent(eventId) {
+    async deleteEvent(eventId) {
       deletionCountsById.set(eventId, (deletionCountsById.get(eventId) ?? 0) + 1);
-      const whenRemoved = writeQueue.enqueueFirst(() => removeEvent(eventId));
-      void writeQueue.enqueue(async () => {
-        // The removal overtook any queued write of another repository under the event's prefix.
-        await removeKeysWithPrefix(storage, getEventKeyPrefix(eventId));
-        await index.saveShard(eventId);
-      });
-      return whenRemoved;
+      await writeQueue.enqueueFirst(() => removeEvent(eventId));
+      void writeQueue.enqueue(() => index.saveShard(eventId));
     },
 
     async readRawValues(eventId) {
