@@ -14,8 +14,7 @@ test("events: empty", async ({ openApp, captureState }) => {
 });
 
 test("events: list and actions", async ({ openApp, captureState }) => {
-  // axe misreads the label of a card that the viewport's edge cuts, so the list fits on a phone.
-  const events = createSampleTerm(Date.now()).slice(0, 5);
+  const events = createSampleTerm(Date.now());
   const [liveName = "", readyName = ""] = events.map(({ event }) => event.name);
   const page = await openApp({ events });
   await expect(page.getByText("out", { exact: true })).toBeVisible();
@@ -59,4 +58,8 @@ test("events: longest names and an unreadable event", async ({ openApp, captureS
 
   await page.getByRole("button", { name: "Back" }).click();
   await captureState(page, "events-longest-names");
+
+  await setFaults(page, { readFault: "hangs" });
+  await page.getByRole("button", { name: /, Closed$/ }).click();
+  await captureState(page, "events-loading");
 });
