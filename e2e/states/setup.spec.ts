@@ -57,8 +57,10 @@ test("pasted lists", async ({ openApp, captureState }) => {
   await captureState(page, "setup-paste-skipped-rows");
   await fillPasteBox(page, `${"Maria de los Ángeles ".repeat(3)}Fernández;6B\nLeo Martin;6B`);
   await captureState(page, "setup-paste-long-name");
-  await fillPasteBox(page, Array.from({ length: 203 }, (_, i) => `Runner ${i + 1}`).join("\n"));
+  await fillPasteBox(page, Array.from({ length: 203 }, (_, i) => `${i + 101}`).join("\n"));
   await captureState(page, "setup-paste-too-many");
+  await fillPasteBox(page, "Class 6B\nAna Silva\nLeo Martin");
+  await captureState(page, "setup-paste-unusual-name");
   await fillPasteBox(page, "Silva;Ana;6B\nMartin;Leo;6B");
   await captureState(page, "setup-paste-uncertain-columns");
   await clickButton(page, "Choose columns");

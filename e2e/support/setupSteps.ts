@@ -31,7 +31,7 @@ export async function addCourse(page: Page, course: CourseFields): Promise<void>
   await page.getByRole("textbox", { name: "Threshold time" }).fill(course.threshold);
   if (course.penaltyPerMin !== undefined) {
     await page.getByRole("radio", { name: "Per minute" }).click();
-    await page.getByRole("textbox", { name: "Points lost a minute" }).fill(course.penaltyPerMin);
+    await page.getByRole("textbox", { name: "Points lost per minute" }).fill(course.penaltyPerMin);
   }
   await page.getByRole("button", { name: "Add course", exact: true }).click();
 }

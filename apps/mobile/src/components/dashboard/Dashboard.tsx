@@ -15,6 +15,7 @@ import { HostingSection } from "../hosting/HostingSection";
 import { CourseSummaryCard } from "./CourseSummaryCard";
 import { DashboardFooter } from "./DashboardFooter";
 import { MissingSetupBanner } from "./MissingSetupBanner";
+import { RunnerSummaryCard } from "./RunnerSummaryCard";
 import { StatusCard } from "./StatusCard";
 
 export function Dashboard({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
@@ -26,6 +27,7 @@ export function Dashboard({ hostEvent }: { hostEvent: HostEvent }): ReactElement
     useShallow(({ event, runners, courses }) => ({ event, runners, courses })),
   );
   const { event } = config;
+  const runners = selectListed(config.runners);
   const missingRequirements = getMissingRequirements(config);
 
   const mainColumn = (
@@ -47,9 +49,12 @@ export function Dashboard({ hostEvent }: { hostEvent: HostEvent }): ReactElement
       />
       <ScrollView>
         {isTablet ? (
-          <View className="w-full max-w-[1120px] flex-row gap-4 self-center px-6 pb-4">
-            <View className="flex-1 gap-3">{mainColumn}</View>
-            <View className="flex-1">{courseSummary}</View>
+          <View className="w-full max-w-[1120px] gap-4 self-center px-6 pb-4">
+            <View className="flex-row gap-4">
+              <View className="flex-1 gap-3">{mainColumn}</View>
+              <View className="flex-1">{courseSummary}</View>
+            </View>
+            {runners.length > 0 && <RunnerSummaryCard runners={runners} />}
           </View>
         ) : (
           <View className="gap-3 px-4 pb-4">

@@ -48,6 +48,13 @@ describe("dashboard", () => {
     expect(screen.getByText("1 out")).toBeOnTheScreen();
   });
 
+  it("lists the class on a tablet, and marks who is absent", async () => {
+    await openDashboard({ runners: [buildRunner({ displayName: "Ana", attendance: "absent" })] });
+
+    expect(screen.getByText("Ana")).toBeOnTheScreen();
+    expect(screen.getByText("Absent")).toBeOnTheScreen();
+  });
+
   it("opens its own help", async () => {
     await openDashboard();
 

@@ -37,7 +37,10 @@ export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement
       ? t("stats.noLimit")
       : t("stats.minutes", { minutes: Math.round(event.sessionLimitSec / 60) });
   const stats = [
-    { value: `${counts.present}/${runners.length}`, label: t("stats.present") },
+    {
+      value: `${counts.present}/${runners.length}`,
+      label: t("stats.present", { count: counts.present }),
+    },
     { value: `${courseCount}`, label: t("stats.courses", { count: courseCount }) },
     { value: limitText, label: t("stats.limit") },
     { value: `/${event.gradeMax}`, label: t("stats.grade") },

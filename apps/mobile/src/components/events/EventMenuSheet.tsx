@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { useRootNavigation } from "../../routes";
 import type { EventEntry } from "../../stores/eventsStore";
+import { Button } from "../common/Button";
 import { ListRow } from "../common/ListRow";
 import { Sheet } from "../common/Sheet";
 import type { OpenEventSheet } from "./useEventsScreen";
@@ -25,7 +26,13 @@ export function EventMenuSheet({ entry, openSheet, onClose }: EventMenuSheetProp
   }
 
   return (
-    <Sheet title={name} subtitle={details} onClose={onClose}>
+    <Sheet
+      title={name}
+      subtitle={details}
+      onClose={onClose}
+      // The footer also keeps the Delete row away from where the next sheet confirms it.
+      footer={<Button variant="secondary" label={t("common:actions.close")} onPress={onClose} />}
+    >
       <View>
         {!entry.isUnreadable && (
           <>

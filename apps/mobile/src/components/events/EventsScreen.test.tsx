@@ -5,7 +5,7 @@ import {
   createMemoryStorage,
   generateEventData,
 } from "@waypick/fakes";
-import { createWriteQueue, loadEventRepository, writeEvents } from "@waypick/storage";
+import { writeEvents } from "@waypick/storage";
 
 import {
   advanceClock,
@@ -14,6 +14,7 @@ import {
   renderApp,
   TEST_NOW,
 } from "../../testing/renderApp";
+import { readStoredEvents } from "../../testing/storedEvents";
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
@@ -32,11 +33,6 @@ const otherLesson = generateLesson(2, "Forest");
 async function chooseMenuAction(eventName, actionName) {
   await pressButton(`Actions for ${eventName}`);
   await pressButton(actionName);
-}
-
-async function readStoredEvents(storage) {
-  const repository = await loadEventRepository({ storage, writeQueue: createWriteQueue() });
-  return Promise.all([...repository.summariesById.keys()].map(repository.loadEvent));
 }
 
 describe("on a fresh install", () => {
@@ -80,17 +76,27 @@ it("counts down a running event, and shows how many runners are out", async () =
   expect(screen.getByText("18")).toBeOnTheScreen();
 });
 
+it("offers Back while an event is loading", async () => {
+  const { storage } = await renderApp({ events: [lesson] });
+  storage.multiGet = () => new Promise(() => {});
+
+  await pressButton(/^Quarry, /);
+
+  expect(screen.getByLabelText("Loading…")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Back" })).toBeOnTheScreen();
+});
+
 it("duplicates an event with runs as a draft of today, with its runners and no runs", async () => {
   const { storage } = await renderApp({ events: [lesson] });
 
   await chooseMenuAction("Quarry", /^Duplicate/);
   await pressButton("Duplicate");
 
-  const copy = (await readStoredEvents(storage)).find(({ config }) => config.event.sourceEventId);
+  const copy = (await readStoredEvents({ storage })).find(({ event }) => event.sourceEventId);
   expect(lesson.runs).not.toEqual([]);
-  expect(copy.records).toEqual([]);
-  expect(copy.config.event).toMatchObject({ name: "Quarry", status: "draft", date: "2027-01-12" });
-  expect(copy.config.runners).toMatchObject(
+  expect(copy.runs).toEqual([]);
+  expect(copy.event).toMatchObject({ name: "Quarry", status: "draft", date: "2027-01-12" });
+  expect(copy.runners).toMatchObject(
     lesson.runners.map(({ displayName }) => ({ displayName, readySince: null })),
   );
 });
@@ -112,7 +118,7 @@ describe("deleting", () => {
     await chooseMenuAction("Quarry", "Delete");
     await pressButton("Cancel");
 
-    expect(await readStoredEvents(storage)).toHaveLength(1);
+    expect(await readStoredEvents({ storage })).toHaveLength(1);
   });
 
   it("warns about a helper that is offline", async () => {
@@ -142,7 +148,7 @@ it("shows Not saved on a full disk until a retry stores the change", async () =>
   storage.freeDisk();
   await flushUpdates(2000);
   expect(screen.queryByText("Not saved")).toBeNull();
-  expect(await readStoredEvents(storage)).toHaveLength(2);
+  expect(await readStoredEvents({ storage })).toHaveLength(2);
 });
 
 describe("an event with a corrupted value", () => {

@@ -1,6 +1,6 @@
 import { formatDuration, getElapsedSec, getLimitAt, selectActiveRuns } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -12,8 +12,10 @@ const STAT_COLORS = { color: "onAccent", labelColor: "onAccent" } as const;
 export function LiveEventStats({ hostEvent }: { hostEvent: HostEvent }): ReactElement {
   const { t } = useTranslation("events");
   const event = useStore(hostEvent.store, (state) => state.event);
-  const runs = useStore(hostEvent.store, (state) => state.runs);
-  const activeRunCount = useMemo(() => selectActiveRuns(runs).length, [runs]);
+  // Unlike a store subscription, a tick does no work while the board covers this screen.
+  const activeRunCount = useTickValue(
+    () => selectActiveRuns(hostEvent.store.getState().runs).length,
+  );
   const limitAt = getLimitAt(event);
   const clockSec = useTickValue(() => {
     const now = hostEvent.getTimeMs();

@@ -1,4 +1,4 @@
-import { groupBy } from "@waypick/domain";
+import { groupBy, splitIntoChunks } from "@waypick/domain";
 import { compareNewestFirst } from "@waypick/storage";
 
 import type { EventEntry } from "../../stores/eventsStore";
@@ -45,8 +45,7 @@ export function buildEventListRows(entries: EventEntry[], context: ListContext):
       if (isLive(entry, context)) rows.push({ type: "live", key: entry.id, entry });
       else otherEntries.push(entry);
     }
-    for (let index = 0; index < otherEntries.length; index += context.columnCount) {
-      const rowEntries = otherEntries.slice(index, index + context.columnCount);
+    for (const rowEntries of splitIntoChunks(otherEntries, context.columnCount)) {
       const key = rowEntries.map((entry) => entry.id).join();
       rows.push({ type: "events", key, entries: rowEntries });
     }

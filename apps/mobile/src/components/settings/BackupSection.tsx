@@ -3,7 +3,9 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
+import { useThemeColors } from "../../theme/ThemeProvider";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
@@ -19,6 +21,8 @@ export function BackupSection(): ReactElement {
   const hasEvents = useReadableSummaries().length > 0;
   const [isBackupOpen, setIsBackupOpen] = useState(false);
   const { state, pickBackup, confirmRestore, cancelRestore } = useRestore();
+  const colors = useThemeColors();
+  const isReading = state.step === "reading";
   const chevron = <Icon glyph={ChevronRight} color="secondary" />;
 
   return (
@@ -35,8 +39,10 @@ export function BackupSection(): ReactElement {
           hasDivider
           icon={ArchiveRestore}
           title={t("restore.title")}
-          subtitle={state.step === "reading" ? t("restore.reading") : t("restore.hint")}
-          trailing={chevron}
+          subtitle={isReading ? t("restore.reading") : t("restore.hint")}
+          trailing={
+            isReading ? <ActivityIndicator color={colors.secondary} aria-hidden /> : chevron
+          }
           onPress={pickBackup}
         />
       </Card>

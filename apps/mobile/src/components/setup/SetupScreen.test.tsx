@@ -2,9 +2,19 @@ import { act, screen } from "@testing-library/react-native";
 import { buildCourse, createTestId } from "@waypick/fakes";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { ANA, buildActiveRun, buildLesson } from "../../testing/boardSteps";
-import { pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
 import {
+  ANA,
+  buildActiveRun,
+  buildLesson,
+  LEO,
+  MIA,
+  PHONE,
+  setWindowSize,
+} from "../../testing/boardSteps";
+import { pressButton, renderApp, TEST_NOW } from "../../testing/renderApp";
+import { readStoredEvents } from "../../testing/storedEvents";
+import {
+  commitArrivingRun,
   fillField,
   listRunnerNames,
   listRunnerRows,
@@ -12,7 +22,6 @@ import {
   openSetup,
   PASTE_BOX,
   pressColumnRole,
-  readStoredConfigs,
 } from "./testing/setupSteps";
 
 const lessonWithRun = buildLesson({ runs: [buildActiveRun(ANA, 400, { finishedAt: TEST_NOW })] });
@@ -71,6 +80,14 @@ describe("pasting runners", () => {
     expect(listRunnerNames()).toEqual(["Xavier"]);
   });
 
+  it("names a row that holds more than a name", async () => {
+    await openNewEvent();
+
+    await fillField(PASTE_BOX, "Ana 6B");
+
+    expect(screen.getByText(/^“Ana 6B” may not be just a name/)).toBeOnTheScreen();
+  });
+
   it("says how many runners are too many, and keeps the text", async () => {
     const text = "Ana\n".repeat(203);
     await openNewEvent();
@@ -98,6 +115,17 @@ describe("the runner list", () => {
     await pressButton("Delete Leo");
     expect(listRunnerNames()).toEqual(["Ana", "Mia"]);
 
+    await pressButton("Undo");
+
+    expect(listRunnerNames()).toEqual(["Ana", "Leo", "Mia"]);
+  });
+
+  it("restores both runners after two deletions in a row", async () => {
+    await openSetup(buildLesson());
+    await pressButton("Delete Leo");
+    await pressButton("Delete Mia");
+
+    await pressButton("Undo");
     await pressButton("Undo");
 
     expect(listRunnerNames()).toEqual(["Ana", "Leo", "Mia"]);
@@ -176,7 +204,7 @@ describe("saving", () => {
     await pressButton("Save");
 
     expect(screen.getByText(/Add at least one runner/)).toBeOnTheScreen();
-    expect(await readStoredConfigs(platform)).toMatchObject([{ event: { status: "draft" } }]);
+    expect(await readStoredEvents(platform)).toMatchObject([{ event: { status: "draft" } }]);
   });
 
   it("offers to add pasted text that is not added yet", async () => {
@@ -186,7 +214,7 @@ describe("saving", () => {
     await pressButton("Save");
     await pressButton("Add and save");
 
-    expect(await readStoredConfigs(platform)).toMatchObject([
+    expect(await readStoredEvents(platform)).toMatchObject([
       { runners: [{ displayName: "Ana", group: null }] },
     ]);
   });
@@ -198,7 +226,7 @@ describe("saving", () => {
     await pressButton("Save");
 
     expect(screen.getByText("Give this event a name.")).toBeOnTheScreen();
-    expect(await readStoredConfigs(platform)).toEqual([]);
+    expect(await readStoredEvents(platform)).toEqual([]);
   });
 
   it("opens the Scoring tab when its field is invalid", async () => {
@@ -220,11 +248,34 @@ describe("saving", () => {
     await pressButton("Done");
 
     await pressButton("Save");
-    const [configBefore] = await readStoredConfigs(platform);
+    const [configBefore] = await readStoredEvents(platform);
     await pressButton("Save and rescore");
-    const [configAfter] = await readStoredConfigs(platform);
+    const [configAfter] = await readStoredEvents(platform);
 
     expect([configBefore.courses[0].points, configAfter.courses[0].points]).toEqual([100, 80]);
+  });
+
+  it("puts back a deleted runner whose run arrived before Save", async () => {
+    const platform = await openSetup(buildLesson());
+    await pressButton("Delete Leo");
+    await commitArrivingRun(buildActiveRun(LEO, 10));
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Leo can’t be deleted")).toBeOnTheScreen();
+    await pressButton("Close");
+    expect(listRunnerNames()).toEqual(["Ana", "Leo", "Mia"]);
+    expect(await readStoredEvents(platform)).toMatchObject([{ runners: [ANA, LEO, MIA] }]);
+  });
+
+  it("offers to rename an event made for another class", async () => {
+    setWindowSize(PHONE);
+    await renderApp({ events: [lessonWithRun] });
+
+    await pressButton("Actions for Riverside Park");
+    await pressButton(/^Same courses, another class/);
+
+    expect(screen.getByLabelText("Event name")).toHaveDisplayValue("Riverside Park");
   });
 
   it("creates an event with the same courses for another class", async () => {
@@ -236,7 +287,7 @@ describe("saving", () => {
     await pressButton("Add 1 runner");
     await pressButton("Save");
 
-    const configs = await readStoredConfigs(platform);
+    const configs = await readStoredEvents(platform);
     expect(configs.find(({ event }) => event.sourceEventId !== null)).toMatchObject({
       event: { status: "ready" },
       runners: [{ displayName: "Tom" }],
@@ -270,7 +321,7 @@ describe("leaving", () => {
     await pressButton("Discard");
 
     expect(screen.getByText("No events yet")).toBeOnTheScreen();
-    expect(await readStoredConfigs(platform)).toEqual([]);
+    expect(await readStoredEvents(platform)).toEqual([]);
   });
 
   // Navigation listens to the native event itself, which only Android's BackHandler receives.

@@ -23,8 +23,11 @@ type SetupSheet =
   | { type: "rescoring"; runCount: number }
   | { type: "refusal"; reason: ConfigRefusal["reason"]; name: string; isAtSave: boolean };
 
-/** The runner list and paste box as they were before the change that `message` describes. */
-type RunnerUndo = { message: string; runners: readonly RunnerDraft[]; paste: Paste };
+/** `previous` is the state before the change that `message` describes, its own undo included. */
+type RunnerUndo = {
+  message: string;
+  previous: Pick<SetupState, "runners" | "paste" | "runnerUndo">;
+};
 
 export type SetupState = {
   /** The event as it is now: runs keep arriving while setup is open. */
@@ -63,7 +66,7 @@ export function createSetupStore(getData: () => EventData): SetupStore {
     runnerUndo: null,
     sheet: null,
     hasAttemptedSave: false,
-    isNameFieldOpen: initialDraft.event.name === "",
+    isNameFieldOpen: initialDraft.runners.length === 0,
 
     updateEventForm: (fields) => set({ eventForm: { ...get().eventForm, ...fields } }),
     setCourses: (courses) => set({ courses }),
@@ -75,8 +78,8 @@ export function createSetupStore(getData: () => EventData): SetupStore {
     },
 
     setRunners(runners, message) {
-      const previous = { runners: get().runners, paste: get().paste };
-      set({ runners, runnerUndo: message === undefined ? null : { ...previous, message } });
+      const previous = { runners: get().runners, paste: get().paste, runnerUndo: get().runnerUndo };
+      set({ runners, runnerUndo: message === undefined ? null : { message, previous } });
     },
 
     addPastedRunners(runners, undoMessage) {
@@ -86,7 +89,7 @@ export function createSetupStore(getData: () => EventData): SetupStore {
 
     undoRunnerChange() {
       const undo = get().runnerUndo;
-      if (undo) set({ runners: undo.runners, paste: undo.paste, runnerUndo: null });
+      if (undo) set(undo.previous);
     },
   }));
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
-import { createWriteQueue, loadEventRepository } from "@waypick/storage";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { createHostRunRecord } from "@waypick/storage";
 
 import { PHONE, setWindowSize } from "../../../testing/boardSteps";
 import { flushUpdates, pressButton, renderApp } from "../../../testing/renderApp";
+import { Dashboard } from "../../dashboard/Dashboard";
 
 export const PASTE_BOX = "Paste your class list";
 
@@ -38,10 +39,10 @@ export function listRunnerNames() {
   return listRunnerRows().map((row) => row.split(",")[0]);
 }
 
-export async function readStoredConfigs({ storage }) {
-  const repository = await loadEventRepository({ storage, writeQueue: createWriteQueue() });
-  const eventIds = [...repository.summariesById.keys()];
-  return Promise.all(eventIds.map(async (id) => (await repository.loadEvent(id)).config));
+/** Commits `run` to the open event, as the host session does for a helper's upsert. */
+export async function commitArrivingRun(run) {
+  const { hostEvent } = screen.UNSAFE_getByType(Dashboard).props;
+  await act(() => hostEvent.commitRunRecords([createHostRunRecord(run)]));
 }
 
 export async function pressColumnRole(columnTitle, roleLabel) {
