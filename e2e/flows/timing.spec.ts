@@ -136,6 +136,34 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }
   });
 }
 
+test.describe("a double tap on a phone", () => {
+  test.use({ viewport: PHONE });
+
+  test("on a course does not stop the runner whose tile is under the sheet", async ({
+    openApp,
+  }) => {
+    const page = await openApp({ events: [createLiveLesson(Date.now())] });
+    await openLiveBoard(page);
+    const { x, y } = await getTile(page, "Noah Cohen").boundingBox();
+    await getTile(page, "Ana Silva").click();
+    await getCourseOption(page, "D").hover();
+
+    await page.mouse.dblclick(x + 40, y + 30);
+
+    await expect(getTile(page, "Ana Silva")).toHaveAccessibleName(/running/);
+    await expect(getTile(page, "Noah Cohen")).toHaveAccessibleName(/running/);
+  });
+
+  test("on a tile leaves its course choice open", async ({ openApp }) => {
+    const page = await openApp({ events: [createLiveLesson(Date.now())] });
+    await openLiveBoard(page);
+
+    await getTile(page, "Ana Silva").dblclick();
+
+    await expect(getCourseOption(page, "A")).toBeInViewport();
+  });
+});
+
 for (const colorScheme of ["light", "dark"]) {
   test(`text on the ${colorScheme} board has a contrast of 7:1`, async ({ page, openApp }) => {
     await page.setViewportSize(TABLET);

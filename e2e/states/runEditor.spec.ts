@@ -1,11 +1,17 @@
 import { createLiveLesson } from "@waypick/fakes";
 
 import { openDashboard } from "../support/eventsSteps";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { finishRun, openLiveBoard, showRunLists } from "../support/timingSteps";
 
 function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+/** Playwright scrolls a sheet that is still sliding in, which leaves it displaced. */
+async function openForm(page, buttonName, submitName) {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole("button", { name: submitName })).toBeInViewport({ ratio: 1 });
 }
 
 async function openEditor(page, name) {
@@ -26,7 +32,7 @@ test("fixing a run from the board", async ({ openApp, captureState }) => {
 
   await openEditor(page, /^Fix Inès Benali, back/);
   await captureState(page, "runEditor-team");
-  await pressButton(page, "Edit details");
+  await openForm(page, "Edit details", "Save");
   await page.getByRole("textbox", { name: "Run time" }).fill("9.00");
   await captureState(page, "runEditor-form");
   await page.getByRole("radio", { name: "The start" }).click();
@@ -51,7 +57,7 @@ test("adding a missed run", async ({ openApp, captureState }) => {
     .getByRole("button", { name: /, rank 1,/ })
     .first()
     .click();
-  await pressButton(page, "Add a run");
+  await openForm(page, "Add a run", "Add run");
 
   await pressButton(page, "Add run");
   await captureState(page, "runEditor-missed-run-error");

@@ -50,6 +50,17 @@ test("a live lesson", async ({ openApp, captureState }) => {
   await captureState(page, "timing-help");
 });
 
+test("a phone in landscape", async ({ page, openApp, captureState }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp({ events: [createLiveLesson(Date.now())], insets: { top: 24, bottom: 16 } });
+  await openLiveBoard(page);
+  await finishRun(page, "Sami Virtanen");
+  await captureState(page, "timing-landscape");
+  await captureRunLists(page, captureState, "timing-landscape-run-lists");
+  await getTile(page, "Zoé .*").click();
+  await captureState(page, "timing-landscape-choice");
+});
+
 test("the end of a lesson", async ({ openApp, captureState }) => {
   const lesson = createLiveLesson(Date.now());
   const page = await openApp({

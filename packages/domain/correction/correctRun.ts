@@ -6,6 +6,8 @@ import {
   isUndoneStart,
   type Run,
   type RunChange,
+  type RunScope,
+  selectPartnerRuns,
 } from "../run";
 import { type EditorOutcome, getEditorOutcome, getStatusFields } from "./runStatusFields";
 import {
@@ -27,16 +29,8 @@ export type RunCorrection = {
 export type CorrectionRequest = {
   runId: string;
   correction: RunCorrection;
-  scope: "runner" | "team";
+  scope: RunScope;
 };
-
-/** Returns the other runs that were started with `run`. */
-export function selectPartnerRuns(runs: readonly Run[], run: Run): Run[] {
-  if (run.teamId === null) return [];
-  return runs.filter(
-    (other) => other.teamId === run.teamId && other.id !== run.id && !isUndoneStart(other),
-  );
-}
 
 function getInterval(
   run: Run,

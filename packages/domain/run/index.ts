@@ -1,3 +1,4 @@
 export * from "./countedRuns";
 export * from "./runChange";
 export * from "./runSchema";
+export * from "./teamRuns";

@@ -1,7 +1,7 @@
 import { buildCourse, buildEventData, buildRun, buildRunner } from "@waypick/fakes";
 import { describe, expect, it } from "vitest";
 
-import { summarizeBoard } from "./boardSummary";
+import { selectRecentFinishes, summarizeBoard } from "./boardSummary";
 
 const runners = ["ana", "leo", "mia"].map((id, order) => buildRunner({ id, order }));
 
@@ -25,18 +25,6 @@ describe("summarizeBoard", () => {
     expect(getRunnerIds(summary.activeRuns)).toEqual(["leo", "ana"]);
   });
 
-  it("lists the latest finish first and omits undone starts", () => {
-    const runs = [
-      buildRun({ id: "a", runnerId: "ana", finishedAt: 5000 }),
-      buildRun({ id: "b", runnerId: "leo", finishedAt: 9000 }),
-      buildRun({ id: "c", runnerId: "mia", status: "void" }),
-    ];
-
-    const summary = summarizeBoard(buildEventData({ runners, runs }));
-
-    expect(getRunnerIds(summary.recentFinishes)).toEqual(["leo", "ana"]);
-  });
-
   it("counts only present runners who are not out as ready", () => {
     const data = buildEventData({
       runners: [...runners, buildRunner({ id: "noah", attendance: "absent" })],
@@ -53,5 +41,19 @@ describe("summarizeBoard", () => {
       runners: [{ runner: { id: "leo" } }],
       activeRuns: [],
     });
+  });
+});
+
+describe("selectRecentFinishes", () => {
+  it("lists the latest finish first and omits undone starts", () => {
+    const runs = [
+      buildRun({ id: "a", runnerId: "ana", finishedAt: 5000 }),
+      buildRun({ id: "b", runnerId: "leo", finishedAt: 9000 }),
+      buildRun({ id: "c", runnerId: "mia", status: "void" }),
+    ];
+
+    const recentFinishes = selectRecentFinishes(buildEventData({ runners, runs }));
+
+    expect(getRunnerIds(recentFinishes)).toEqual(["leo", "ana"]);
   });
 });

@@ -22,8 +22,6 @@ export type BoardSummary = {
   runners: BoardRunner[];
   /** Most overdue first. */
   activeRuns: BoardRun[];
-  /** The latest ended runs, void ones included, latest first. */
-  recentFinishes: BoardRun[];
   readyRunnerCount: number;
 };
 
@@ -41,20 +39,14 @@ export function summarizeBoard(
   const visibleRunners = selectListed(data.runners).filter(
     (runner) => visibleRunnerIds?.has(runner.id) ?? true,
   );
-  const runnersById = indexById(visibleRunners);
-
-  function createBoardRun(run: Run): BoardRun | null {
-    const runner = runnersById.get(run.runnerId);
-    const course = coursesById.get(run.courseId);
-    return runner && course ? { run, runner, course } : null;
-  }
 
   const runners = visibleRunners.map((runner): BoardRunner => {
     const runnerRuns = runsByRunnerId.get(runner.id) ?? [];
-    const activeRun = findActiveRun(runnerRuns);
+    const run = findActiveRun(runnerRuns);
+    const course = run && coursesById.get(run.courseId);
     return {
       runner,
-      activeRun: activeRun && createBoardRun(activeRun),
+      activeRun: run && course ? { run, runner, course } : null,
       decisionStartAt: getDecisionStartAt(runner, runnerRuns),
     };
   });
@@ -64,13 +56,27 @@ export function summarizeBoard(
     activeRuns: runners
       .flatMap(({ activeRun }) => activeRun ?? [])
       .sort((a, b) => getDueAt(a) - getDueAt(b)),
-    recentFinishes: data.runs
-      .filter((run) => run.finishedAt !== null && runnersById.has(run.runnerId))
-      .sort((a, b) => (b.finishedAt ?? 0) - (a.finishedAt ?? 0))
-      .slice(0, RECENT_FINISH_COUNT)
-      .flatMap((run) => createBoardRun(run) ?? []),
     readyRunnerCount: runners.filter(isRunnerReady).length,
   };
+}
+
+/** Returns the latest ended runs of `runners`, void ones included, latest first. */
+export function selectRecentFinishes({
+  runs,
+  runners,
+  courses,
+}: Omit<BoardData, "event">): BoardRun[] {
+  const runnersById = indexById(runners);
+  const coursesById = indexById(courses);
+  return runs
+    .filter((run) => run.finishedAt !== null && runnersById.has(run.runnerId))
+    .sort((a, b) => (b.finishedAt ?? 0) - (a.finishedAt ?? 0))
+    .slice(0, RECENT_FINISH_COUNT)
+    .flatMap((run) => {
+      const runner = runnersById.get(run.runnerId);
+      const course = coursesById.get(run.courseId);
+      return runner && course ? { run, runner, course } : [];
+    });
 }
 
 export function isRunnerReady({ runner, activeRun }: BoardRunner): boolean {

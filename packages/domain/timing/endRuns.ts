@@ -6,6 +6,8 @@ import {
   createRunChange,
   type Run,
   type RunChange,
+  type RunScope,
+  selectPartnerRuns,
 } from "../run";
 
 /** How an active run ends. Every outcome but `finished` is a teacher's override. */
@@ -34,38 +36,27 @@ export function createEndChange(run: Run, ending: RunEnding, context: CommandCon
   }
 }
 
-function findRunningRun(data: BoardData, runId: string): Run | undefined {
-  return data.runs.find((run) => run.id === runId && run.status === "running");
+/** Finishes, abandons or voids `runId` and, with the `team` scope, its partners' active runs. */
+export function endRun(
+  data: BoardData,
+  { runId, ending, scope = "runner" }: { runId: string; ending: RunEnding; scope?: RunScope },
+  context: CommandContext,
+): EndRunResult {
+  const run = data.runs.find(({ id }) => id === runId);
+  if (run?.status !== "running") return createRefusal({ reason: "runNotActive" });
+
+  const partnerRuns = scope === "team" ? selectPartnerRuns(data.runs, run) : [];
+  return createSuccess(
+    [run, ...partnerRuns]
+      .filter(({ status }) => status === "running")
+      .map((activeRun) => createEndChange(activeRun, ending, context)),
+  );
 }
 
-/** Finishes `runId` and every run of its team that is still running. */
 export function finishTeamRuns(
   data: BoardData,
   runId: string,
   context: CommandContext,
 ): EndRunResult {
-  const run = findRunningRun(data, runId);
-  if (!run) return createRefusal({ reason: "runNotActive" });
-
-  const partnerRuns = data.runs.filter(
-    (other) =>
-      run.teamId !== null &&
-      other.teamId === run.teamId &&
-      other.id !== run.id &&
-      other.status === "running",
-  );
-  return createSuccess(
-    [run, ...partnerRuns].map((teamRun) => createEndChange(teamRun, "finished", context)),
-  );
-}
-
-/** Finishes, abandons or voids one run. Its partners keep running. */
-export function endRun(
-  data: BoardData,
-  { runId, ending }: { runId: string; ending: RunEnding },
-  context: CommandContext,
-): EndRunResult {
-  const run = findRunningRun(data, runId);
-  if (!run) return createRefusal({ reason: "runNotActive" });
-  return createSuccess([createEndChange(run, ending, context)]);
+  return endRun(data, { runId, ending: "finished", scope: "team" }, context);
 }

@@ -1,4 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -6,6 +7,7 @@ import { ScrollView, View } from "react-native";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { GroupFilterControl } from "./GroupFilterControl";
+import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 import type { RunnerFilter } from "./useRunnerFilter";
 
@@ -20,11 +22,13 @@ export function RunnerFilterBar({ filter }: { filter: RunnerFilter }): ReactElem
         value={filter.query}
         onChangeText={filter.setQuery}
         autoCorrect={false}
-        clearButtonMode="always"
         returnKeyType="search"
         selectTextOnFocus
         className="min-w-28 flex-1"
       />
+      {filter.query !== "" && (
+        <IconButton icon={X} label={t("filter.clearSearch")} onPress={() => filter.setQuery("")} />
+      )}
       {filter.groups.length > 1 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" className="max-w-[64%] grow-0">
           <GroupFilterControl label={t("filter.groups")} filter={filter} />

@@ -13,6 +13,8 @@ type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
   isTitleLarge?: boolean;
+  /** Two smaller lines in the same height, for a title beside many actions. */
+  isTitleCompact?: boolean;
   help: HelpContent;
   /** Replaces the back button. */
   leading?: ReactNode;
@@ -23,13 +25,15 @@ export function ScreenHeader({
   title,
   subtitle,
   isTitleLarge = false,
+  isTitleCompact = false,
   help,
   leading,
   actions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { isTablet } = useLayout();
+  const { isTablet, fontScale } = useLayout();
+  const titleSize = isTitleCompact ? "body" : "title";
   return (
     <View
       className={`flex-row items-center gap-1 py-1 ${isTablet ? "min-h-18 px-4" : "min-h-14 px-2"}`}
@@ -44,9 +48,9 @@ export function ScreenHeader({
       <View className="flex-1 px-1">
         <Text
           role="heading"
-          size={isTitleLarge ? "figure" : "title"}
+          size={isTitleLarge ? "figure" : titleSize}
           weight={isTitleLarge ? "bold" : "semibold"}
-          numberOfLines={1}
+          numberOfLines={isTitleCompact && fontScale <= 1 ? 2 : 1}
         >
           {title}
         </Text>

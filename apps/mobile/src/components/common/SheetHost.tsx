@@ -10,6 +10,8 @@ import {
 import { View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
 
+import { DoubleTapGuard, useDoubleTapGuard } from "./DoubleTapGuard";
+
 type SheetLayer = { id: string; content: ReactNode };
 type SheetLayerStore = StoreApi<{ layers: SheetLayer[] }>;
 
@@ -24,7 +26,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetLayerContext value={store}>
-      <View className="flex-1">
+      <DoubleTapGuard>
         <View className="flex-1" collapsable={false} aria-hidden={layers.length > 0}>
           {children}
         </View>
@@ -38,7 +40,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
             {layer.content}
           </View>
         ))}
-      </View>
+      </DoubleTapGuard>
     </SheetLayerContext>
   );
 }
@@ -48,6 +50,7 @@ export function SheetPortal({ children }: { children: ReactNode }): null {
   const store = useContext(SheetLayerContext);
   if (store === null) throw new Error("SheetPortal requires a SheetHost ancestor");
   const id = useId();
+  useDoubleTapGuard();
 
   useLayoutEffect(() => {
     const { layers } = store.getState();

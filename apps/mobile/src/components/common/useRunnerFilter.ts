@@ -19,7 +19,7 @@ export function useRunnerFilter(runners: readonly Runner[]): RunnerFilter {
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<string | null>(null);
   const matchingRunners = useMemo(() => {
-    const terms = foldText(query).split(/\s+/);
+    const terms = foldText(query).split(/\s+/).filter(Boolean);
     return runners
       .filter((runner) => group === null || (runner.group ?? NO_GROUP) === group)
       .filter((runner) => terms.every((term) => foldText(runner.displayName).includes(term)));

@@ -1,5 +1,6 @@
 import { selectConflicts } from "@waypick/domain";
 import type { HostEvent, HostEventState } from "@waypick/sync";
+import { useDeferredValue } from "react";
 import { useStore } from "zustand";
 
 /** Shared by every subscriber, so that one tap derives the conflicts once. */
@@ -11,7 +12,7 @@ function selectConflictCount(state: HostEventState): number {
   return count;
 }
 
-/** Re-renders the caller only when the count changes. */
+/** Deferred, so that a tap on the board is drawn before every run is checked again. */
 export function useConflictCount(hostEvent: HostEvent): number {
-  return useStore(hostEvent.store, selectConflictCount);
+  return selectConflictCount(useDeferredValue(useStore(hostEvent.store)));
 }

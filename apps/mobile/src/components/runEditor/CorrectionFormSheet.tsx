@@ -1,4 +1,4 @@
-import type { Run } from "@waypick/domain";
+import type { Run, RunScope } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,14 +10,13 @@ import { ChoiceField } from "./ChoiceField";
 import { CourseField, OutcomeField, TimeField } from "./RunFormFields";
 import { RunnerField, RunnerPickerSheet } from "./RunnerField";
 import { createCorrectionCommand, createRunForm, isResumed } from "./runForm";
-import type { Scope } from "./ScopeField";
 import { useRunForm } from "./useRunForm";
 import { useRunText } from "./useRunText";
 
 type CorrectionFormSheetProps = {
   hostEvent: HostEvent;
   run: Run;
-  scope: Scope;
+  scope: RunScope;
   scopeField: ReactNode;
   onClose: () => void;
 };

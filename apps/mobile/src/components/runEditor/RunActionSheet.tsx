@@ -1,4 +1,4 @@
-import type { Run, RunChange } from "@waypick/domain";
+import { type Run, type RunChange, type RunScope, setRunOutcome } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -13,15 +13,14 @@ import { Sheet } from "../common/Sheet";
 import { useTickValue } from "../common/useTickValue";
 import { HelpButton } from "../help/HelpButton";
 import { QuickActionGrid } from "./QuickActionGrid";
-import { createOutcomeCommand, listQuickActions, type QuickAction } from "./quickActions";
-import type { Scope } from "./ScopeField";
+import { listQuickActions, type QuickAction } from "./quickActions";
 import { useEditorCommand } from "./useEditorCommand";
 import { useRunText } from "./useRunText";
 
 type RunActionSheetProps = {
   hostEvent: HostEvent;
   run: Run;
-  scope: Scope;
+  scope: RunScope;
   scopeField: ReactNode;
   onEndRun: ((changes: RunChange[]) => void) | undefined;
   onOpenForm: () => void;
@@ -54,7 +53,8 @@ export function RunActionSheet({
 
   function handlePressAction({ outcome }: QuickAction): void {
     const commitChanges = run.status === "running" ? onEndRun : undefined;
-    executeCommand(createOutcomeCommand(run, outcome, scope), commitChanges);
+    const request = { runId: run.id, outcome, scope };
+    executeCommand((state, context) => setRunOutcome(state, request, context), commitChanges);
   }
 
   return (

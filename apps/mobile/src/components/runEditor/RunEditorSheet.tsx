@@ -1,4 +1,4 @@
-import { isUndoneStart, type Run, type RunChange } from "@waypick/domain";
+import { isUndoneStart, type Run, type RunChange, type RunScope } from "@waypick/domain";
 import type { HostEvent } from "@waypick/sync";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useStore } from "zustand";
@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { CorrectionFormSheet } from "./CorrectionFormSheet";
 import { MissedRunSheet } from "./MissedRunSheet";
 import { RunActionSheet } from "./RunActionSheet";
-import { type Scope, ScopeField } from "./ScopeField";
+import { ScopeField } from "./ScopeField";
 
 /** `runId` corrects a run. `runnerId` adds a missed one. */
 export type RunEditorTarget = { runId: string } | { runnerId: string };
@@ -40,7 +40,7 @@ function ExistingRunEditor({
 }: EditorProps & { run: Run }): ReactElement {
   const data = useStore(hostEvent.store);
   // Ending a whole team by default would show a partner who is still out as back.
-  const [scope, setScope] = useState<Scope>(run.status === "running" ? "runner" : "team");
+  const [scope, setScope] = useState<RunScope>(run.status === "running" ? "runner" : "team");
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   const scopeField = <ScopeField data={data} run={run} scope={scope} onChange={setScope} />;

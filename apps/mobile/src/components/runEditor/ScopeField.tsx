@@ -1,8 +1,8 @@
 import {
-  type CorrectionRequest,
   type EventData,
   getShortNames,
   type Run,
+  type RunScope,
   selectListed,
   selectPartnerRuns,
 } from "@waypick/domain";
@@ -11,13 +11,11 @@ import { useTranslation } from "react-i18next";
 
 import { ChoiceField } from "./ChoiceField";
 
-export type Scope = CorrectionRequest["scope"];
-
 type ScopeFieldProps = {
   data: EventData;
   run: Run;
-  scope: Scope;
-  onChange: (scope: Scope) => void;
+  scope: RunScope;
+  onChange: (scope: RunScope) => void;
 };
 
 /** Renders nothing for a run without partners. */

@@ -1,13 +1,8 @@
 import {
-  type CorrectionRequest,
-  correctRun,
-  createEndChange,
-  createSuccess,
   type EditorOutcome,
   getEditorOutcome,
   getRestoredOutcome,
   type Run,
-  selectPartnerRuns,
 } from "@waypick/domain";
 import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
@@ -17,7 +12,6 @@ import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import type { IconGlyph } from "../common/Icon";
-import type { EditorCommand } from "./useEditorCommand";
 
 export type QuickAction = {
   key: "mispunch" | "retired" | "void" | "resume" | "finishNow" | "markFinished" | "restore";
@@ -49,24 +43,4 @@ export function listQuickActions(run: Run, isSessionRunning: boolean): QuickActi
         ...resumeActions,
       ];
   }
-}
-
-/** Ending an active run is ordinary timing, so it does not mark the run as corrected. */
-export function createOutcomeCommand(
-  run: Run,
-  outcome: EditorOutcome,
-  scope: CorrectionRequest["scope"],
-): EditorCommand {
-  return (data, context) => {
-    const currentRun = data.recordsByRunId.get(run.id)?.run;
-    if (currentRun?.status !== "running" || outcome === "running") {
-      return correctRun(data, { runId: run.id, correction: { outcome }, scope }, context);
-    }
-    const partnerRuns = scope === "team" ? selectPartnerRuns(data.runs, currentRun) : [];
-    return createSuccess(
-      [currentRun, ...partnerRuns]
-        .filter(({ status }) => status === "running")
-        .map((activeRun) => createEndChange(activeRun, outcome, context)),
-    );
-  };
 }

@@ -7,20 +7,22 @@ import { View } from "react-native";
 import { Icon } from "../common/Icon";
 import { PressOverlay } from "../common/PressOverlay";
 import { Text } from "../common/Text";
-import { useBoardClock, useBoardView } from "./boardContext";
-import { type EditRunProps, RunListCard } from "./RunListCard";
+import { useBoardClock } from "./boardContext";
+import { type EditRunProps, RunListCard, type RunListProps } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
 
-export function ActiveRunList({ onEditRun }: EditRunProps): ReactElement {
+export function ActiveRunList({ view, onEditRun }: RunListProps): ReactElement {
   const { t } = useTranslation("timing");
-  const activeRuns = useBoardView((view) => view.activeRuns);
+  const isPastLimit = useBoardClock((now) => isLate(view.event, now));
   return (
     <RunListCard
       title={t("activeRuns.title")}
       caption={t("activeRuns.order")}
       emptyMessage={t("activeRuns.empty")}
-      boardRuns={activeRuns}
-      renderItem={({ item }) => <ActiveRunRow {...item} onEditRun={onEditRun} />}
+      boardRuns={view.activeRuns}
+      renderItem={({ item }) => (
+        <ActiveRunRow {...item} isRunLate={isPastLimit} onEditRun={onEditRun} />
+      )}
       initialRowCount={8}
       className="flex-[5]"
     />
@@ -31,11 +33,10 @@ const ActiveRunRow = memo(function ActiveRunRow({
   run,
   runner,
   course,
+  isRunLate,
   onEditRun,
-}: BoardRun & EditRunProps): ReactElement {
+}: BoardRun & EditRunProps & { isRunLate: boolean }): ReactElement {
   const { t } = useTranslation("timing");
-  const event = useBoardView((view) => view.event);
-  const isRunLate = useBoardClock((now) => isLate(event, now));
   return (
     <View className="min-h-11 flex-row items-center gap-2.5 border-border border-b py-0.5">
       <RunRowTitle runner={runner} course={course} note={isRunLate ? t("tile.status.late") : ""} />

@@ -3,30 +3,35 @@ import { View } from "react-native";
 
 import { useLayout } from "../common/useLayout";
 import { ActionRow } from "./ActionRow";
-import { PhoneSummary, TabletSummary } from "./BoardPanes";
+import { PhoneCourseChoice, PhoneSummary, TabletSummary } from "./BoardPanes";
 import { useBoardView } from "./boardContext";
 import { getBoardLayout } from "./boardLayout";
 import type { RunListsProps } from "./RunLists";
 import { RunnerGrid } from "./RunnerGrid";
-import { useHasSidePanel } from "./useHasSidePanel";
 
 type BoardBodyProps = RunListsProps & { statusRow: ReactNode };
 
 export function BoardBody({ statusRow, ...paneProps }: BoardBodyProps): ReactElement {
-  const { width, height, fontScale } = useLayout();
-  const hasSidePanel = useHasSidePanel();
+  const { width, height, fontScale, isTablet, isPhoneLandscape } = useLayout();
   const runnerCount = useBoardView((view) => view.runners.length);
   const { padding, sidePanelWidth, grid } = useMemo(
-    () => getBoardLayout({ width, height, fontScale, hasSidePanel }, runnerCount),
-    [width, height, fontScale, hasSidePanel, runnerCount],
+    () => getBoardLayout({ width, height, fontScale, isTablet }, runnerCount),
+    [width, height, fontScale, isTablet, runnerCount],
   );
 
-  if (!hasSidePanel) {
+  if (!isTablet) {
+    const summary = <PhoneSummary {...paneProps} />;
     return (
       <View className="flex-1 gap-2 pb-2" style={{ paddingHorizontal: padding }}>
-        <PhoneSummary {...paneProps} />
+        {!isPhoneLandscape && summary}
         <RunnerGrid grid={grid} />
-        <ActionRow>{statusRow}</ActionRow>
+        <View className="flex-row items-center gap-2">
+          {isPhoneLandscape && <View className="flex-1">{summary}</View>}
+          <View className="flex-1">
+            <ActionRow>{statusRow}</ActionRow>
+          </View>
+        </View>
+        <PhoneCourseChoice />
       </View>
     );
   }

@@ -31,9 +31,14 @@ export function TabletSummary(props: RunListsProps): ReactElement {
   );
 }
 
-/** The phone's summary strip, and the sheets that stand in for the side panel. */
-export function PhoneSummary(props: RunListsProps): ReactElement {
+export function PhoneCourseChoice(): ReactNode {
   const decidingRunnerId = useBoardUi((state) => state.decidingRunnerId);
+  if (decidingRunnerId === null) return null;
+  return <CourseChoiceSheet key={decidingRunnerId} runnerId={decidingRunnerId} />;
+}
+
+/** The phone's summary strip, which opens the run lists as a sheet. */
+export function PhoneSummary(props: RunListsProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -42,9 +47,6 @@ export function PhoneSummary(props: RunListsProps): ReactElement {
         <RunListsSheet onClose={() => setIsSheetOpen(false)}>
           <RunLists {...props} />
         </RunListsSheet>
-      )}
-      {decidingRunnerId !== null && (
-        <CourseChoiceSheet key={decidingRunnerId} runnerId={decidingRunnerId} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { useDoubleTapGuard } from "../common/DoubleTapGuard";
 import { useBackButton } from "../common/useBackButton";
 import { useBoard } from "./boardContext";
 import { CourseChoiceBody, CourseChoiceFooter, CourseChoiceHeader } from "./CourseChoiceParts";
@@ -13,6 +14,7 @@ export function CourseChoicePanel({ runnerId }: { runnerId: string }): ReactElem
   const { cancelChoice } = useBoard();
   const choice = useCourseChoice(runnerId);
   useBackButton(cancelChoice);
+  useDoubleTapGuard();
   return (
     <View
       role="dialog"

@@ -8,12 +8,19 @@ import type { CourseChoice } from "./useCourseChoice";
 const MAX_SPACIOUS_COURSE_COUNT = 6;
 const MAX_ROW_HEIGHT = 132;
 
+function useColumnCount(hasManyCourses: boolean): number {
+  const { isLargeText, isPhoneLandscape, isTablet, isTwoPane } = useLayout();
+  if (isLargeText) return isPhoneLandscape ? 2 : 1;
+  if (isPhoneLandscape) return hasManyCourses ? 4 : 3;
+  const isTallPanel = isTablet && !isTwoPane;
+  return isTallPanel && !hasManyCourses ? 1 : 2;
+}
+
 /** Rows stretch to fill a tablet's panel, up to `MAX_ROW_HEIGHT`. */
 export function CourseGrid({ choice }: { choice: CourseChoice }): ReactElement {
-  const { isLargeText, isTablet, isTwoPane, fontScale } = useLayout();
-  const isDense = choice.courses.length > MAX_SPACIOUS_COURSE_COUNT;
-  const isTallPanel = isTablet && !isTwoPane;
-  const columnCount = isLargeText || (isTallPanel && !isDense) ? 1 : 2;
+  const { fontScale, isPhoneLandscape } = useLayout();
+  const hasManyCourses = choice.courses.length > MAX_SPACIOUS_COURSE_COUNT;
+  const columnCount = useColumnCount(hasManyCourses);
   const rowCount = Math.ceil(choice.courses.length / columnCount);
   return (
     <View
@@ -21,11 +28,16 @@ export function CourseGrid({ choice }: { choice: CourseChoice }): ReactElement {
       style={{ maxHeight: rowCount * MAX_ROW_HEIGHT * fontScale }}
     >
       {choice.courses.map((course) => (
-        <View key={course.id} className={`p-[3px] ${columnCount === 1 ? "w-full" : "w-1/2"}`}>
+        <View
+          key={course.id}
+          className="p-[3px]"
+          // A rounding error in three thirds would wrap the last one.
+          style={{ width: `${100 / columnCount - 0.01}%` }}
+        >
           <CourseOption
             course={course}
             isFinished={choice.finishedCourseIds.has(course.id)}
-            isDense={isDense}
+            isDense={hasManyCourses || isPhoneLandscape}
             onPress={() => choice.chooseCourse(course.id)}
           />
         </View>

@@ -37,7 +37,7 @@ export function EndSessionSheet({ hostEvent, onClose }: EndSessionSheetProps): R
     const result = endSession(hostEvent.store.getState(), endingsByRunId, createContext());
     setIsRefused(!result.isOk);
     if (!result.isOk) return;
-    // Runs first: an interruption between the writes leaves an open session with nobody out.
+    // Runs first: if the app stops between the writes, the session is open and can be ended again.
     void hostEvent.commitRunChanges(result.value.changes);
     void hostEvent.commitConfig(result.value.config);
     resetUi();

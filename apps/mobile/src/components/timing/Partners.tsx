@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Button } from "../common/Button";
+import { useDoubleTapGuard } from "../common/DoubleTapGuard";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useBoardView } from "./boardContext";
@@ -18,27 +19,41 @@ export function SelectedPartners({ choice }: { choice: CourseChoice }): ReactNod
       <Text size="small" color="secondary">
         {t("choice.with")}
       </Text>
-      {choice.partners.map((partner) => (
-        <Pressable
-          key={partner.id}
-          role="button"
-          aria-label={t("choice.removePartnerLabel", { name: shortNamesById.get(partner.id) })}
-          onPress={() => choice.removePartner(partner.id)}
-          className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-accent-soft pr-2.5 pl-3 active:opacity-70"
-        >
-          <Text weight="semibold" color="onAccent" numberOfLines={1} className="shrink">
-            {shortNamesById.get(partner.id)}
-          </Text>
-          <Icon glyph={X} size={16} color="onAccent" />
-        </Pressable>
+      {choice.partners.map(({ id }) => (
+        <PartnerChip
+          key={id}
+          name={shortNamesById.get(id)}
+          onPress={() => choice.removePartner(id)}
+        />
       ))}
     </View>
+  );
+}
+
+type PartnerChipProps = { name: string | undefined; onPress: () => void };
+
+function PartnerChip({ name, onPress }: PartnerChipProps): ReactElement {
+  const { t } = useTranslation("timing");
+  useDoubleTapGuard();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("choice.removePartnerLabel", { name })}
+      onPress={onPress}
+      className="min-h-11 shrink flex-row items-center gap-1 rounded-full bg-accent-soft pr-2.5 pl-3 active:opacity-70"
+    >
+      <Text weight="semibold" color="onAccent" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+      <Icon glyph={X} size={16} color="onAccent" />
+    </Pressable>
   );
 }
 
 export function PartnerPicker({ choice }: { choice: CourseChoice }): ReactElement {
   const { t } = useTranslation("timing");
   const shortNamesById = useBoardView((view) => view.shortNamesById);
+  useDoubleTapGuard();
   return (
     <View className="-m-[3px] flex-row flex-wrap">
       {choice.candidates.map((runner) => (

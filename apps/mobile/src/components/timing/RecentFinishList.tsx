@@ -5,6 +5,7 @@ import {
   getElapsedSec,
   isLate,
   isOverThreshold,
+  selectRecentFinishes,
 } from "@waypick/domain";
 import Pencil from "lucide-react-native/icons/pencil";
 import { memo, type ReactElement } from "react";
@@ -12,21 +13,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../common/Button";
+import { useLayout } from "../common/useLayout";
 import { useBoardView } from "./boardContext";
-import { type EditRunProps, RunListCard } from "./RunListCard";
+import { type EditRunProps, RunListCard, type RunListProps } from "./RunListCard";
 import { RunRowTitle } from "./RunRowTitle";
 
-export function RecentFinishList({ onEditRun }: EditRunProps): ReactElement {
+export function RecentFinishList({ view, onEditRun }: RunListProps): ReactElement {
   const { t } = useTranslation("timing");
-  const recentFinishes = useBoardView((view) => view.recentFinishes);
+  const { isPhoneLandscape } = useLayout();
+  const runners = view.runners.map(({ runner }) => runner);
   return (
     <RunListCard
       title={t("recentFinishes.title")}
       emptyMessage={t("recentFinishes.empty")}
-      boardRuns={recentFinishes}
+      boardRuns={selectRecentFinishes({ runs: view.runs, runners, courses: view.courses })}
       renderItem={({ item }) => <RecentFinishRow {...item} onEditRun={onEditRun} />}
       initialRowCount={4}
-      className="flex-[3]"
+      className={isPhoneLandscape ? "flex-[5]" : "flex-[3]"}
     />
   );
 }

@@ -4,9 +4,12 @@ import { FlatList, type ListRenderItem, View } from "react-native";
 
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
+import type { BoardView } from "./boardView";
 
 /** `onEditRun` is undefined on a helper's device. */
 export type EditRunProps = { onEditRun: ((runId: string) => void) | undefined };
+
+export type RunListProps = EditRunProps & { view: BoardView };
 
 type RunListCardProps = {
   title: string;
@@ -46,7 +49,7 @@ export function RunListCard(props: RunListCardProps): ReactElement {
           renderItem={renderItem}
           keyExtractor={getRunId}
           initialNumToRender={initialRowCount}
-          windowSize={3}
+          windowSize={2}
           tabIndex={0}
           contentContainerClassName="px-3.5"
         />

@@ -1,25 +1,38 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner } from "../common/Banner";
+import { useLayout } from "../common/useLayout";
 import { ActiveRunList } from "./ActiveRunList";
+import { useBoardView } from "./boardContext";
+import type { BoardView } from "./boardView";
 import { RecentFinishList } from "./RecentFinishList";
 import type { EditRunProps } from "./RunListCard";
 
 export type RunListsProps = EditRunProps & { isCountStale: boolean };
 
-export const RunLists = memo(function RunLists({
+/** The lists cost more to render than the rest of a tap, so they update after the tile is drawn. */
+export function RunLists(props: RunListsProps): ReactElement {
+  const view = useDeferredValue(useBoardView((currentView) => currentView));
+  return <RunListsContent {...props} view={view} />;
+}
+
+const RunListsContent = memo(function RunListsContent({
+  view,
   isCountStale,
   onEditRun,
-}: RunListsProps): ReactElement {
+}: RunListsProps & { view: BoardView }): ReactElement {
   const { t } = useTranslation("timing");
+  const { isPhoneLandscape } = useLayout();
   return (
     <View className="flex-1 gap-2.5">
       {isCountStale && <Banner tone="warning" icon={WifiOff} message={t("status.staleCount")} />}
-      <ActiveRunList onEditRun={onEditRun} />
-      <RecentFinishList onEditRun={onEditRun} />
+      <View className={`flex-1 gap-2.5 ${isPhoneLandscape ? "flex-row" : "flex-col"}`}>
+        <ActiveRunList view={view} onEditRun={onEditRun} />
+        <RecentFinishList view={view} onEditRun={onEditRun} />
+      </View>
     </View>
   );
 });

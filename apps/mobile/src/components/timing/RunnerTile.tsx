@@ -6,18 +6,19 @@ import { Icon } from "../common/Icon";
 import { PressOverlay } from "../common/PressOverlay";
 import { Text } from "../common/Text";
 import { useBoard, useBoardClock, useBoardUi, useBoardView } from "./boardContext";
+import type { GridLayout } from "./boardLayout";
 import { getActivePartnerNames } from "./boardView";
 import { DecisionClock } from "./TileClocks";
 import { TileName } from "./TileName";
-import { TileRunDetails } from "./TileRunDetails";
+import { getTileCaption, TileRunDetails } from "./TileRunDetails";
 import { getTileStatus, TILE_STYLES, type TileStatus } from "./tileStatus";
 
-type RunnerTileProps = { runnerId: string; isSpacious: boolean };
+type RunnerTileProps = { runnerId: string; grid: GridLayout };
 
 /** Subscribes to its own runner only. A tick re-renders it only when its status changes. */
 export const RunnerTile = memo(function RunnerTile({
   runnerId,
-  isSpacious,
+  grid: { gap, isSpacious },
 }: RunnerTileProps): ReactNode {
   const { t } = useTranslation("timing");
   const { pressRunner } = useBoard();
@@ -45,11 +46,15 @@ export const RunnerTile = memo(function RunnerTile({
   const label = t(`tile.label.${status}`, { name: runner.displayName, course: course?.label });
   const hasWarningIcon = !isSpacious && (status === "overThreshold" || status === "late");
   const hasDecisionClock = isSpacious && (status === "ready" || status === "deciding");
+  const caption = course ? getTileCaption(course, partnerNames) : "";
+  const compactPadding = caption === "" ? "pt-1 pb-1.5" : "pb-[3px]";
   return (
     <>
       <View
         aria-hidden
-        className={`flex-1 justify-between overflow-hidden border ${isSpacious ? "rounded-card px-2.5 py-2.5" : "rounded-tile px-1.5 pt-1 pb-1.5"} ${style.className}`}
+        // Out of the flow, so that a clock's new text lays out this tile and not its whole row.
+        className={`absolute inset-0 justify-between overflow-hidden border ${isSpacious ? "rounded-card p-2.5" : `rounded-tile px-1.5 ${compactPadding}`} ${style.className}`}
+        style={{ margin: gap / 2 }}
       >
         <View className="flex-row items-center">
           <TileName
@@ -60,7 +65,7 @@ export const RunnerTile = memo(function RunnerTile({
           />
           {hasWarningIcon && <Icon glyph={style.icon} size={14} color={style.color} />}
         </View>
-        {run && course && <TileRunDetails {...{ run, course, partnerNames, status, isSpacious }} />}
+        {run && course && <TileRunDetails {...{ run, course, caption, status, isSpacious }} />}
         {hasDecisionClock && decisionStartAt !== null && (
           <DecisionClock decisionStartAt={decisionStartAt} />
         )}

@@ -11,8 +11,8 @@ import { View } from "react-native";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { TONES } from "../common/tones";
+import { useLayout } from "../common/useLayout";
 import { useBoardClock, useBoardView } from "./boardContext";
-import { useHasSidePanel } from "./useHasSidePanel";
 
 const STATUSES = {
   sessionNotStarted: { icon: Hourglass, tone: "neutral" },
@@ -35,9 +35,9 @@ type SessionStatusProps = {
 
 export function SessionStatus({ isCountStale, children }: SessionStatusProps): ReactElement {
   const { t } = useTranslation("timing");
-  const hasSidePanel = useHasSidePanel();
+  const { isTablet } = useLayout();
   // The side panel shows the stale count warning above its run lists.
-  const status = useSessionStartBlock() ?? (isCountStale && !hasSidePanel ? "staleCount" : "live");
+  const status = useSessionStartBlock() ?? (isCountStale && !isTablet ? "staleCount" : "live");
   const { fillClassName, color } = TONES[STATUSES[status].tone];
   return (
     <View

@@ -1,20 +1,36 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { Stat } from "../common/Stat";
 import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 
-type SummaryStatProps = { value: string; label: string; isAlert?: boolean };
+type SummaryStatProps = {
+  value: string;
+  label: string;
+  isAlert?: boolean;
+  "aria-hidden"?: boolean;
+};
 
 /** Takes one line under large text, to leave the height to the tiles. */
-export function SummaryStat({ value, label, isAlert = false }: SummaryStatProps): ReactElement {
+export const SummaryStat = memo(function SummaryStat({
+  value,
+  label,
+  isAlert = false,
+  ...viewProps
+}: SummaryStatProps): ReactElement {
   const { isLargeText } = useLayout();
   const color = isAlert ? "danger" : "foreground";
-  if (!isLargeText) return <Stat value={value} label={label} color={color} />;
   return (
-    <Text weight="bold" color={color} numberOfLines={1} className="shrink">
-      {value}
-      <Text size="small" color="secondary">{` ${label}`}</Text>
-    </Text>
+    <View className={isLargeText ? "shrink" : ""} {...viewProps}>
+      {isLargeText ? (
+        <Text weight="bold" color={color} numberOfLines={1}>
+          {value}
+          <Text size="small" color="secondary">{` ${label}`}</Text>
+        </Text>
+      ) : (
+        <Stat value={value} label={label} color={color} />
+      )}
+    </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { formatDuration, getElapsedSec, selectOverThresholdRuns } from "@waypick/domain";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -26,16 +26,20 @@ export function SummaryStrip({ isCountStale, onPress }: SummaryStripProps): Reac
   const overCount = useBoardClock((now) => selectOverThresholdRuns(activeRuns, now).length);
   const outCount = activeRuns.length;
 
+  // The button's label has the counts, so a screen reader would otherwise read them twice.
+  const isInLabel = onPress !== undefined;
   const sessionClock = <SessionClock />;
-  const outStat = (
-    <SummaryStat value={isCountStale ? `${outCount}?` : `${outCount}`} label={t("summary.out")} />
+  const outText = isCountStale ? `${outCount}?` : `${outCount}`;
+  const outStat = <SummaryStat value={outText} label={t("summary.out")} aria-hidden={isInLabel} />;
+  const readyStat = (
+    <SummaryStat value={`${readyCount}`} label={t("summary.here")} aria-hidden={isInLabel} />
   );
-  const readyStat = <SummaryStat value={`${readyCount}`} label={t("summary.here")} />;
   const overStat = (
     <SummaryStat
       value={`${overCount}`}
       label={t("summary.overThreshold")}
       isAlert={overCount > 0}
+      aria-hidden={isInLabel}
     />
   );
   // Neither arrangement wraps, so a longer figure never moves the tiles.
@@ -77,7 +81,7 @@ export function SummaryStrip({ isCountStale, onPress }: SummaryStripProps): Reac
 }
 
 /** Counts down to the session limit, or up from the start when there is none. */
-function SessionClock(): ReactElement {
+const SessionClock = memo(function SessionClock(): ReactElement {
   const { t } = useTranslation("timing");
   const event = useBoardView((view) => view.event);
   const isCountdown = event.sessionLimitSec !== null && event.closedAt === null;
@@ -92,4 +96,4 @@ function SessionClock(): ReactElement {
       isAlert={isCountdown && durationSec === 0}
     />
   );
-}
+});

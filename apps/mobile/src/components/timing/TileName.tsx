@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Text, type TextColor, type TextSize } from "../common/Text";
 
 const MAX_FULL_SIZE_LENGTH = 7;
+const NO_BREAK_SPACE = "\u00a0";
 
 type TileNameProps = { name: string; color: TextColor; isMuted: boolean; isSpacious: boolean };
 
@@ -29,12 +30,12 @@ export function TileName({ name, color, isMuted, isSpacious }: TileNameProps): R
     );
   }
   return (
-    <View className="flex-1 flex-row gap-[3px]">
+    <View className="flex-1 flex-row">
       <Text {...textProps} className="shrink">
         {name.slice(0, suffixIndex)}
       </Text>
       <Text {...textProps} className="max-w-[60%] shrink-0">
-        {name.slice(suffixIndex + 1)}
+        {NO_BREAK_SPACE + name.slice(suffixIndex + 1)}
       </Text>
     </View>
   );

@@ -16,15 +16,15 @@ export function splitIntoRows(runners: readonly Runner[], columnCount: number): 
 type TileRowProps = { runnerIds: readonly string[]; grid: GridLayout };
 
 export const TileRow = memo(function TileRow({ runnerIds, grid }: TileRowProps): ReactElement {
-  const { columnCount, gap, minRowHeight, maxRowHeight, isSpacious } = grid;
+  const { columnCount, gap, minRowHeight, maxRowHeight } = grid;
   return (
     <View
       className="flex-1 flex-row"
       style={{ minHeight: minRowHeight + gap, maxHeight: maxRowHeight + gap }}
     >
       {runnerIds.map((runnerId) => (
-        <View key={runnerId} style={{ width: `${100 / columnCount}%`, padding: gap / 2 }}>
-          <RunnerTile runnerId={runnerId} isSpacious={isSpacious} />
+        <View key={runnerId} style={{ width: `${100 / columnCount}%` }}>
+          <RunnerTile runnerId={runnerId} grid={grid} />
         </View>
       ))}
     </View>

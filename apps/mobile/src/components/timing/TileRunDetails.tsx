@@ -11,23 +11,27 @@ import { TILE_STYLES, type TileStatus } from "./tileStatus";
 type TileRunDetailsProps = {
   run: Run;
   course: SharedCourse;
-  partnerNames: string;
+  caption: string;
   status: TileStatus;
   isSpacious: boolean;
 };
 
+/** The partners, and a course label that is too long for a badge. Empty with neither. */
+export function getTileCaption(course: SharedCourse, partnerNames: string): string {
+  const courseLabel = isBadgeLabel(course.label) ? "" : course.label;
+  return [partnerNames && `+ ${partnerNames}`, courseLabel].filter(Boolean).join(" · ");
+}
+
 /** The course, the partners and the clock of a running tile. */
 export function TileRunDetails(props: TileRunDetailsProps): ReactElement {
-  const { run, course, partnerNames, status, isSpacious } = props;
+  const { run, course, caption, status, isSpacious } = props;
   const { color } = TILE_STYLES[status];
   const isOverThreshold = status === "overThreshold";
   const hasBadge = isBadgeLabel(course.label);
-  const details = [partnerNames && `+ ${partnerNames}`, hasBadge ? "" : course.label];
-  const caption = details.filter(Boolean).join(" · ");
   return (
     <>
       {caption !== "" && (
-        // The negative margin keeps the other lines where they are on a tile without a caption.
+        // The negative margin uses the leading of the adjacent lines, so three fit a small tile.
         <Text
           size="caption"
           weight="medium"

@@ -71,6 +71,7 @@ export function TimingBoard({
       <Screen>
         <ScreenHeader
           title={event.name}
+          isTitleCompact={!isTablet}
           subtitle={isTablet ? t(`common:activity.${event.activity}`) : undefined}
           help={t(teacher ? "help" : "helperHelp", { returnObjects: true })}
           actions={

@@ -5,7 +5,10 @@ import {
   createMemoryStorage,
   createTestId,
   generateEventData,
+  replayWrites,
 } from "@waypick/fakes";
+import { createWriteQueue, loadEventRepository } from "@waypick/storage";
+import { Keyboard } from "react-native";
 
 import {
   ANA,
@@ -59,13 +62,16 @@ describe("starting a run", () => {
     expect(getTile("Ana")).toHaveAccessibleName("Ana, running course B");
   });
 
-  it("keeps the chosen partner when the tablet rotates", async () => {
-    await openBoard(buildLesson());
+  it.each([
+    ["phone", PHONE],
+    ["tablet", TABLET],
+  ])("keeps the chosen partner when a %s rotates", async (_device, size) => {
+    await openBoard(buildLesson(), { size });
     await pressButton("Ana, ready");
     await pressButton("Run with…");
     await pressButton("Run with Leo");
 
-    act(() => setWindowSize({ width: 820, height: 1180 }));
+    act(() => setWindowSize({ width: size.height, height: size.width }));
     await pressButton(/^Course A,/);
 
     expect(getTile("Leo")).toHaveAccessibleName("Leo, running course A, with Ana");
@@ -178,6 +184,14 @@ describe("a runner who passes the threshold", () => {
 });
 
 describe("the session", () => {
+  async function describeStoredEvent(writes, eventId) {
+    const storage = createMemoryStorage(replayWrites(writes));
+    const repository = await loadEventRepository({ storage, writeQueue: createWriteQueue() });
+    const { config, records } = await repository.loadEvent(eventId);
+    const hasActiveRun = records.some(({ run }) => run.status === "running");
+    return `${config.event.status}, ${hasActiveRun ? "runners out" : "all back"}`;
+  }
+
   it("shows the number of runs to check", async () => {
     await openBoard(buildLesson({ runs: [buildActiveRun(ANA, 10, { isAfterCutoff: true })] }));
 
@@ -211,6 +225,27 @@ describe("the session", () => {
     await pressButton("Gave up", "radio");
     await pressButton("End session");
     expect(screen.getByLabelText("Just back")).toHaveTextContent(/Ana4:21Gave up/);
+  });
+
+  it("is never stored as ended with a runner still out, at whichever write the app stops", async () => {
+    const lesson = createLiveLesson(TEST_NOW);
+    const storage = createFaultyStorage(createMemoryStorage());
+    await openBoard(lesson, { adapters: { storage } });
+    const initialWriteCount = storage.writes.length;
+    await pressButton("End session");
+    fireEvent.press(screen.getAllByRole("radio", { name: "Gave up" })[0]);
+    await pressButton("End session");
+
+    const storedStates = new Set();
+    for (let count = initialWriteCount; count <= storage.writes.length; count++) {
+      storedStates.add(await describeStoredEvent(storage.writes.slice(0, count), lesson.event.id));
+    }
+
+    expect([...storedStates]).toEqual([
+      "running, runners out",
+      "running, all back",
+      "closed, all back",
+    ]);
   });
 
   it("keeps the screen awake until it ends", async () => {
@@ -267,6 +302,25 @@ describe("a long list", () => {
     expect(getTile("Éloïse Quéré")).toBeOnTheScreen();
   });
 
+  it("shows everyone again once the search is cleared", async () => {
+    await openBoard(data);
+    fireEvent.changeText(screen.getByLabelText("Search runners"), "xyz");
+
+    await pressButton("Clear search");
+
+    expect(getTile(data.runners[0].displayName)).toBeOnTheScreen();
+  });
+
+  it("closes the keyboard when a runner is tapped", async () => {
+    await openBoard(data);
+    const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+
+    fireEvent.press(getTile(data.runners[0].displayName));
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
+    dismissSpy.mockRestore();
+  });
+
   it("shows one group", async () => {
     await openBoard(data);
 
@@ -311,6 +365,17 @@ describe("the work done", () => {
       "elapsed",
       "due in 0:38",
     ]);
+  });
+
+  it("re-renders no other row of Still out on a finish", async () => {
+    await openBoard(
+      buildLesson({ runs: [ANA, LEO, MIA].map((runner) => buildActiveRun(runner, 60)) }),
+    );
+    const rows = screen.getAllByLabelText(/^Fix (Leo|Mia), still out/);
+
+    const rerendered = await findRerendered(rows, () => pressButton(/^Ana, running/));
+
+    expect(rerendered).toEqual([]);
   });
 
   it("re-renders one tile on a finish", async () => {

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import type { ScreenProps } from "../../routes";
 import { HostEventLoader } from "../events/HostEventLoader";
 import { HostSyncChip } from "../hosting/HostSyncChip";
-import { useHasOfflineHelper } from "../hosting/useHelperStatuses";
+import { useHasOfflineHelper } from "../hosting/useHelperDevices";
 import { ConflictButton } from "./ConflictButton";
 import { TeacherMenu } from "./TeacherMenu";
 import { TeacherSheets } from "./TeacherSheets";

@@ -12,7 +12,7 @@ const MAX_TILE_HEIGHT = 150;
 const MIN_SPACIOUS_TILE_SIZE = 104;
 const PREFERRED_ASPECT_RATIO = 1.05;
 /** The height of everything above and below the grid, typical safe areas included. */
-const CHROME_HEIGHTS = { phone: 270, tablet: 130 };
+const CHROME_HEIGHTS = { phonePortrait: 270, phoneLandscape: 160, tablet: 130 };
 
 export type GridLayout = {
   columnCount: number;
@@ -26,7 +26,7 @@ export type GridLayout = {
 
 type BoardLayout = { padding: number; sidePanelWidth: number; grid: GridLayout };
 
-type Viewport = { width: number; height: number; fontScale: number; hasSidePanel: boolean };
+type Viewport = { width: number; height: number; fontScale: number; isTablet: boolean };
 
 type Size = { width: number; height: number };
 
@@ -64,22 +64,22 @@ function fitGrid(area: Size, gap: number, runnerCount: number, fontScale: number
 
 /** Depends on nothing that changes during a session, so tiles never move or resize. */
 export function getBoardLayout(viewport: Viewport, runnerCount: number): BoardLayout {
-  const { width, height, hasSidePanel } = viewport;
+  const { width, height, isTablet } = viewport;
   const fontScale = Math.max(1, viewport.fontScale);
-  const device = hasSidePanel ? "tablet" : "phone";
-  const padding = hasSidePanel ? 16 : 10;
-  const gap = hasSidePanel ? 8 : 6;
+  const padding = isTablet ? 16 : 10;
+  const gap = isTablet ? 8 : 6;
   const panelWidth = (width > height ? 356 : 316) * Math.min(fontScale, 1.3);
-  const sidePanelWidth = hasSidePanel ? Math.round(panelWidth) : 0;
+  const sidePanelWidth = isTablet ? Math.round(panelWidth) : 0;
+  const phoneChromeHeight = CHROME_HEIGHTS[width > height ? "phoneLandscape" : "phonePortrait"];
   const area = {
-    width: width - sidePanelWidth - padding * (hasSidePanel ? 3 : 2),
-    height: height - CHROME_HEIGHTS[device],
+    width: width - sidePanelWidth - padding * (isTablet ? 3 : 2),
+    height: height - (isTablet ? CHROME_HEIGHTS.tablet : phoneChromeHeight),
   };
   if (runnerCount <= MAX_UNSCROLLED_RUNNER_COUNT) {
     return { padding, sidePanelWidth, grid: fitGrid(area, gap, runnerCount, fontScale) };
   }
 
-  const tile = SCROLLED_TILE_SIZES[device];
+  const tile = SCROLLED_TILE_SIZES[isTablet ? "tablet" : "phone"];
   const rowHeight = Math.round(tile.height * fontScale);
   const columnCount = getMaxColumnCount(area, gap, tile.width * fontScale);
   return {
@@ -90,7 +90,7 @@ export function getBoardLayout(viewport: Viewport, runnerCount: number): BoardLa
       gap,
       minRowHeight: rowHeight,
       maxRowHeight: rowHeight,
-      isSpacious: hasSidePanel,
+      isSpacious: isTablet,
     },
   };
 }

@@ -5,7 +5,8 @@ import {
   type SharedCourse,
   selectLastPartnerIds,
 } from "@waypick/domain";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { useBoard, useBoardView } from "./boardContext";
 
@@ -35,6 +36,9 @@ export function useCourseChoice(runnerId: string): CourseChoice {
     return readyRunners.map(({ id }) => id).filter((id) => lastPartnerIds.includes(id));
   });
   const [isPickingPartner, setIsPickingPartner] = useState(false);
+
+  // After a search, the keyboard would cover the courses.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const partners = readyRunners.filter(({ id }) => partnerIds.includes(id));
   const readyPartnerIds = partners.map(({ id }) => id);
