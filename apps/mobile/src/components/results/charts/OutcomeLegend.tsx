@@ -21,7 +21,7 @@ export function OutcomeLegend({ counts }: { counts?: Record<RunOutcome, number> 
             style={{ backgroundColor: colors[OUTCOME_COLORS[outcome]] }}
           />
           <Text size="small" color="secondary">
-            {counts ? `${labels[outcome]} ${counts[outcome]}` : labels[outcome]}
+            {counts ? `${labels[outcome]} (${counts[outcome]})` : labels[outcome]}
           </Text>
         </View>
       ))}

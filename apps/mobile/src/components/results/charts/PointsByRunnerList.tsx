@@ -35,7 +35,11 @@ const PointsBar = memo(function PointsBar({ row, chart, fontSize }: PointsBarPro
       className={`px-4 ${isNameAboveBar ? "flex-col" : "flex-row items-center"}`}
     >
       {/* Not SVG text: Android draws that glyph by glyph, which garbles Arabic or Hebrew. */}
-      <Text size="small" numberOfLines={2} className={isNameAboveBar ? "" : "flex-1 py-0.5 pr-2"}>
+      <Text
+        size="small"
+        numberOfLines={2}
+        className={isNameAboveBar ? "" : "min-w-0 flex-1 py-0.5 pr-2"}
+      >
         {runner.displayName}
       </Text>
       <Svg width={chart.plotWidth} height={chart.rowHeight}>

@@ -16,6 +16,7 @@ import { Card } from "../../common/Card";
 import { Icon } from "../../common/Icon";
 import { Stat } from "../../common/Stat";
 import { Text } from "../../common/Text";
+import { useLayout } from "../../common/useLayout";
 import { useTextContext } from "../../export/useTextContext";
 import { ExplanationCard } from "./ExplanationCard";
 import { ExplanationSheet } from "./ExplanationSheet";
@@ -26,6 +27,7 @@ export function GradeCard({ results, result }: RunnerCardProps): ReactElement {
   const { t } = useTranslation("results");
   const textContext = useTextContext();
   const { decimalSeparator } = textContext;
+  const { isLargeText } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -41,7 +43,7 @@ export function GradeCard({ results, result }: RunnerCardProps): ReactElement {
             {formatGrade(result.grade, decimalSeparator)}
             <Text size="heading" color="secondary">{` / ${results.gradeMax}`}</Text>
           </Text>
-          <View className="max-w-full flex-row flex-wrap gap-x-4">
+          <View className={`max-w-full flex-row flex-wrap ${isLargeText ? "gap-x-10" : "gap-x-4"}`}>
             <Stat
               value={formatIndex(result.strategicIndex, decimalSeparator)}
               label={t("detail.index")}

@@ -18,7 +18,7 @@ export function RunMarks({ scoredRun }: { scoredRun: ScoredRun }): ReactNode {
   if (outcome === "withinThreshold" && !isLate && !isCorrected) return null;
 
   return (
-    <View className="max-w-full items-start gap-1">
+    <View className="max-w-full flex-row flex-wrap gap-1">
       {outcome === "overThreshold" && (
         <Chip tone="danger" label={penalty > 0 ? t("run.penalty", { penalty }) : outcomeLabel} />
       )}

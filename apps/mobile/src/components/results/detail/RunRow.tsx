@@ -13,9 +13,7 @@ type RunRowProps = {
 
 export function RunRow({ hasDivider, fixLabel, onFix, children }: RunRowProps): ReactElement {
   return (
-    <View
-      className={`mr-1 ml-4 flex-row items-center ${hasDivider ? "border-border border-t" : ""}`}
-    >
+    <View className={`ml-4 flex-row items-center ${hasDivider ? "border-border border-t" : ""}`}>
       {children}
       <IconButton icon={Pencil} iconSize={18} color="secondary" label={fixLabel} onPress={onFix} />
     </View>

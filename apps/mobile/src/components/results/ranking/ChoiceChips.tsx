@@ -8,6 +8,7 @@ import { isBadgeLabel } from "../../common/courseLabel";
 import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { TONES } from "../../common/tones";
+import { isWordLabel } from "../wordLabel";
 
 const OUTCOME_STYLES = {
   withinThreshold: { ...TONES.success, icon: null },
@@ -16,15 +17,14 @@ const OUTCOME_STYLES = {
 };
 
 /** As many chips as fit on two lines, beside the count of the rest. */
-const MAX_SHORT_CHIP_COUNT = 10;
-const MAX_LONG_CHIP_COUNT = 3;
+function getMaxChipCount(labels: readonly string[]): number {
+  if (labels.every(isBadgeLabel)) return 10;
+  return labels.every(isWordLabel) ? 5 : 3;
+}
 
 export function ChoiceChips({ scoredRuns }: { scoredRuns: readonly ScoredRun[] }): ReactElement {
-  const hasShortLabels = scoredRuns.every(({ course }) => isBadgeLabel(course.label));
-  const shownRuns = scoredRuns.slice(
-    0,
-    hasShortLabels ? MAX_SHORT_CHIP_COUNT : MAX_LONG_CHIP_COUNT,
-  );
+  const labels = scoredRuns.map(({ course }) => course.label);
+  const shownRuns = scoredRuns.slice(0, getMaxChipCount(labels));
   const hiddenRunCount = scoredRuns.length - shownRuns.length;
   return (
     <View className="flex-row flex-wrap items-center gap-1">

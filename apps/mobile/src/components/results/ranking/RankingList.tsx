@@ -35,7 +35,7 @@ const RankingListRow = memo(function RankingListRow({
       <View className="flex-row items-center gap-2.5">
         <RankBadge result={result} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={2} className="text-left">
             {result.runner.displayName}
           </Text>
           {!isLargeText && summary}

@@ -45,7 +45,7 @@ const RankingTableRow = memo(function RankingTableRow({
   const cells: Record<ColumnName, ReactNode> = {
     rank: <RankBadge result={result} />,
     runner: (
-      <Text weight="semibold" numberOfLines={2}>
+      <Text weight="semibold" numberOfLines={2} className="text-left">
         {result.runner.displayName}
       </Text>
     ),
