@@ -18,8 +18,12 @@ export type TcpListener = {
 };
 
 export type TcpServer = {
-  /** Rejects when `port` cannot be bound. */
-  listen(port: number, onConnection: (connection: TcpConnection) => void): Promise<TcpListener>;
+  /** Rejects when `port` cannot be bound. `onFailure` runs if the bound listener fails later. */
+  listen(
+    port: number,
+    onConnection: (connection: TcpConnection) => void,
+    onFailure?: () => void,
+  ): Promise<TcpListener>;
 };
 
 export type HostAdvertisement = {

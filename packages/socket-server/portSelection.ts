@@ -11,6 +11,7 @@ export async function listenOnFreePort(
   tcpServer: TcpServer,
   lastPort: number | null,
   onConnection: (connection: TcpConnection) => void,
+  onFailure: () => void,
 ): Promise<TcpListener> {
   const portRange = Array.from(
     { length: CANDIDATE_PORT_COUNT },
@@ -20,7 +21,7 @@ export async function listenOnFreePort(
   let lastError: unknown;
   for (const port of ports) {
     try {
-      return await tcpServer.listen(port, onConnection);
+      return await tcpServer.listen(port, onConnection, onFailure);
     } catch (error) {
       lastError = error;
     }

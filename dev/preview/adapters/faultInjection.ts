@@ -33,8 +33,7 @@ export function injectFaults(
         runWithFault(options.sharingFault, () => fileSharing.sharePdf(document)),
     },
     tcpServer: {
-      listen: (port, onConnection) =>
-        runWithFault(options.listenFault, () => tcpServer.listen(port, onConnection)),
+      listen: (...args) => runWithFault(options.listenFault, () => tcpServer.listen(...args)),
     },
   };
 }

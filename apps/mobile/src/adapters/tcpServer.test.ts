@@ -73,6 +73,15 @@ it("rejects when the port is in use", async () => {
   await expect(createTcpServer().listen(47800, () => {})).rejects.toThrow("bind failed");
 });
 
+it("reports an error of a bound listener", async () => {
+  const onFailure = jest.fn();
+  await createTcpServer().listen(47800, () => {}, onFailure);
+
+  emitNativeEvent("error", { id: serverId, error: "accept failed" });
+
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
 it("reports the client's address", async () => {
   const { connection } = await listenWithClient();
 

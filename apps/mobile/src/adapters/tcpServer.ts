@@ -10,6 +10,7 @@ export function createTcpServer(): TcpServer {
 function listenOnPort(
   port: number,
   onConnection: (connection: TcpConnection) => void,
+  onFailure?: () => void,
 ): Promise<TcpListener> {
   const connections = new Set<TcpConnection>();
   const server = TcpSocket.createServer({ noDelay: true }, (socket) => {
@@ -32,7 +33,11 @@ function listenOnPort(
 
   return new Promise((resolve, reject) => {
     server.on("error", reject);
-    server.listen({ port, host: "0.0.0.0" }, () => resolve({ port, close: closeListener }));
+    server.listen({ port, host: "0.0.0.0" }, () => {
+      // The library closes the server on any error, such as a failed accept.
+      server.once("error", () => onFailure?.());
+      resolve({ port, close: closeListener });
+    });
   });
 }
 

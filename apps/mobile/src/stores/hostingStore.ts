@@ -1,10 +1,12 @@
-import type { Adapters, TcpListener } from "@waypick/platform";
+import type { Adapters, NetworkState, TcpListener } from "@waypick/platform";
 import { createSocketEndpoint, listenOnFreePort } from "@waypick/socket-server";
 import type { ValueRepository } from "@waypick/storage";
 import type { HostSession } from "@waypick/sync";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { EventsStore } from "./eventsStore";
+
+const REBIND_DELAY_MS = 1000;
 
 export type HostingState = {
   /** `starting` also covers the background, where the hosted event is kept but no port is bound. */
@@ -17,7 +19,10 @@ export type HostingState = {
 export type HostingStore = StoreApi<HostingState>;
 
 type HostingStoreOptions = {
-  adapters: Pick<Adapters, "tcpServer" | "hostDiscovery" | "lifecycle" | "wakeLock">;
+  adapters: Pick<
+    Adapters,
+    "tcpServer" | "hostDiscovery" | "localNetwork" | "lifecycle" | "wakeLock"
+  >;
   hostId: string;
   hostSession: HostSession;
   eventsStore: EventsStore;
@@ -30,13 +35,14 @@ type HostingStoreOptions = {
  */
 export function createHostingStore(options: HostingStoreOptions): HostingStore {
   const { adapters, hostId, hostSession, eventsStore, portRepository } = options;
-  const { tcpServer, hostDiscovery, lifecycle, wakeLock } = adapters;
+  const { tcpServer, hostDiscovery, localNetwork, lifecycle, wakeLock } = adapters;
   const store = createStore<HostingState>(() => ({
     status: "off",
     port: null,
     retryListening: scheduleUpdate,
   }));
   let listener: TcpListener | null = null;
+  let hasListenerFailed = false;
   let withdrawAdvertisement: (() => void) | null = null;
   let lastUpdate = Promise.resolve();
 
@@ -50,7 +56,12 @@ export function createHostingStore(options: HostingStoreOptions): HostingStore {
   async function startListener(): Promise<TcpListener> {
     const endpoint = createSocketEndpoint();
     const lastPort = await portRepository.load();
-    const { port, close } = await listenOnFreePort(tcpServer, lastPort, endpoint.acceptConnection);
+    const { port, close } = await listenOnFreePort(
+      tcpServer,
+      lastPort,
+      endpoint.acceptConnection,
+      handleListenerFailure,
+    );
     const detachServer = hostSession.attachServer(endpoint);
     const releaseWakeLock = wakeLock.acquire();
     if (port !== lastPort) void portRepository.save(port);
@@ -64,19 +75,30 @@ export function createHostingStore(options: HostingStoreOptions): HostingStore {
     };
   }
 
+  async function stopListener(): Promise<void> {
+    await listener?.close();
+    listener = null;
+    hasListenerFailed = false;
+  }
+
+  function handleListenerFailure(): void {
+    hasListenerFailed = true;
+    setTimeout(scheduleUpdate, REBIND_DELAY_MS);
+  }
+
   async function updateListener(): Promise<void> {
     const eventName = getHostedEventName();
     withdrawAdvertisement?.();
     withdrawAdvertisement = null;
     if (eventName === null || !lifecycle.isForeground()) {
       store.setState({ status: eventName === null ? "off" : "starting", port: null });
-      await listener?.close();
-      listener = null;
+      await stopListener();
       return;
     }
 
+    if (hasListenerFailed) await stopListener();
     if (!listener) {
-      store.setState({ status: "starting" });
+      store.setState({ status: "starting", port: null });
       listener = await startListener().catch(() => null);
       store.setState({ status: listener ? "on" : "failed", port: listener?.port ?? null });
     }
@@ -98,6 +120,18 @@ export function createHostingStore(options: HostingStoreOptions): HostingStore {
     scheduleUpdate();
   }
 
+  // The listener is bound to every interface and outlives a change of network. The advertisement
+  // may not, and a bind that failed may now succeed.
+  let lastAddress: string | null = null;
+  function handleNetworkState({ address }: NetworkState): void {
+    if (address === lastAddress) return;
+    lastAddress = address;
+    scheduleUpdate();
+  }
+
+  localNetwork.subscribe(() => {
+    if (hostedEventName !== null) localNetwork.getState().then(handleNetworkState, scheduleUpdate);
+  });
   hostSession.store.subscribe(handleStateChange);
   eventsStore.subscribe(handleStateChange);
   lifecycle.subscribe(scheduleUpdate);

@@ -17,7 +17,7 @@ import { Card } from "../common/Card";
 import { CourseBadge } from "../common/CourseBadge";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
-import { useHelperDevices } from "../hosting/useHelperStatuses";
+import { useHelperDevices } from "../hosting/useHelperDevices";
 import { formatTimeOfDay, useRunText } from "../runEditor/useRunText";
 import { describeConflict } from "./describeConflict";
 

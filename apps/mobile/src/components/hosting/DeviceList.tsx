@@ -7,7 +7,7 @@ import { ConfirmSheet } from "../common/ConfirmSheet";
 import { Text } from "../common/Text";
 import { DeviceRow } from "./DeviceRow";
 import { UnsyncedHelperBanner } from "./UnsyncedHelperBanner";
-import { useHelperStatuses } from "./useHelperStatuses";
+import { useHelperDevices } from "./useHelperDevices";
 
 export function DeviceList({
   eventId,
@@ -18,7 +18,7 @@ export function DeviceList({
 }): ReactNode {
   const { t } = useTranslation("hosting");
   const { hostSession } = useServices();
-  const devices = useHelperStatuses(eventId);
+  const devices = useHelperDevices(eventId, (allDevices) => allDevices);
   const [selectedDeviceId, setSelectedDeviceId] = useState<string | null>(null);
   const selectedDevice = devices.find((device) => device.id === selectedDeviceId);
   if (!isListening && devices.length === 0) return null;

@@ -1,4 +1,5 @@
 import { getElapsedSec } from "@waypick/domain";
+import type { HelperDevice } from "@waypick/sync";
 import Tablet from "lucide-react-native/icons/tablet";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
@@ -12,7 +13,6 @@ import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 import { useTickValue } from "../common/useTickValue";
 import { SyncStatusChip } from "./SyncStatusChip";
-import type { HelperStatus } from "./useHelperStatuses";
 
 function useLastSeenText(lastSeenAt: number): string {
   const { t } = useTranslation("hosting");
@@ -25,7 +25,7 @@ function useLastSeenText(lastSeenAt: number): string {
   return t("lastSeen.days", { count: Math.floor(hours / 24) });
 }
 
-type DeviceRowProps = { device: HelperStatus; hasDivider: boolean; onRemove: () => void };
+type DeviceRowProps = { device: HelperDevice; hasDivider: boolean; onRemove: () => void };
 
 export function DeviceRow({ device, hasDivider, onRemove }: DeviceRowProps): ReactElement {
   const { t } = useTranslation("hosting");
@@ -46,7 +46,7 @@ export function DeviceRow({ device, hasDivider, onRemove }: DeviceRowProps): Rea
             {lastSeenText}
           </Text>
         </View>
-        <SyncStatusChip isOffline={device.isOffline} pendingCount={device.pendingCount} />
+        <SyncStatusChip isOffline={device.isHeartbeatExpired} pendingCount={device.pendingCount} />
       </View>
       <View className="-mx-3">
         <IconButton

@@ -9,7 +9,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useServices } from "../../stores/servicesContext";
 import { Chip } from "../common/Chip";
 import { SyncStatusChip } from "./SyncStatusChip";
-import { useHelperDevices } from "./useHelperStatuses";
+import { useHelperDevices } from "./useHelperDevices";
 
 function countDevices(devices: readonly HelperDevice[]) {
   return {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "../common/Banner";
-import { useHelperStatuses } from "./useHelperStatuses";
+import { useHelperDevices } from "./useHelperDevices";
 
 type UnsyncedHelperBannerProps = {
   eventId: string;
@@ -13,11 +13,11 @@ type UnsyncedHelperBannerProps = {
 /** Names the helpers that may hold actions which this device has not received. */
 export function UnsyncedHelperBanner({ eventId, deviceId }: UnsyncedHelperBannerProps): ReactNode {
   const { t } = useTranslation("hosting");
-  const lines = useHelperStatuses(eventId)
+  const lines = useHelperDevices(eventId, (devices) => devices)
     .filter(({ id }) => deviceId === undefined || id === deviceId)
-    .filter(({ isOffline, pendingCount }) => isOffline || pendingCount > 0)
-    .map(({ name, isOffline, pendingCount }) =>
-      isOffline
+    .filter(({ isHeartbeatExpired, pendingCount }) => isHeartbeatExpired || pendingCount > 0)
+    .map(({ name, isHeartbeatExpired, pendingCount }) =>
+      isHeartbeatExpired
         ? t("unsynced.offline", { name })
         : t("unsynced.pending", { name, count: pendingCount }),
     );

@@ -7,9 +7,14 @@ function createNetworkAdapters(busyPorts = new Set()) {
   const openPorts = new Set();
   const advertisements = new Set();
   const tcpServer = {
-    async listen(port) {
+    failListener: () => {},
+    async listen(port, _onConnection, onFailure) {
       if (busyPorts.has(port)) throw new Error("bind failed");
       openPorts.add(port);
+      tcpServer.failListener = () => {
+        openPorts.delete(port);
+        onFailure();
+      };
       return { port, close: async () => openPorts.delete(port) };
     },
   };
@@ -96,6 +101,16 @@ it("stops listening in the background and listens again on return", async () => 
   expect([platform.openPorts.size, platform.advertisements.size]).toEqual([1, 1]);
 });
 
+it("binds the port again after the listener fails in the foreground", async () => {
+  const { tcpServer, openPorts, output } = await renderHosting();
+
+  tcpServer.failListener();
+  await flushUpdates(1000);
+
+  expect([...openPorts]).toEqual([47800]);
+  expect(output.wakeLockCount).toBe(1);
+});
+
 it("resumes after a restart with the same port and code", async () => {
   const platform = await renderHosting(createNetworkAdapters(new Set([47800])));
   const code = getJoinCode();
@@ -153,6 +168,17 @@ it("follows a change of the device's address", async () => {
   await flushUpdates();
 
   expect(screen.getByTestId("host-address")).toHaveTextContent("127.0.0.2");
+});
+
+it("advertises anew after a change of the device's address", async () => {
+  const { localNetwork, advertisements } = await renderHosting();
+  const [firstAdvertisement] = advertisements;
+
+  localNetwork.setConditions({ address: "127.0.0.2" });
+  await flushUpdates();
+
+  expect(advertisements.size).toBe(1);
+  expect(advertisements.has(firstAdvertisement)).toBe(false);
 });
 
 it("keeps listening without Wi-Fi, because the device may be the hotspot", async () => {

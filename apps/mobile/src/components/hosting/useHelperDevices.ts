@@ -1,12 +1,10 @@
 import type { HelperDevice } from "@waypick/sync";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "../../stores/servicesContext";
 
 const NO_DEVICES: readonly HelperDevice[] = [];
-
-export type HelperStatus = HelperDevice & { isOffline: boolean };
 
 /** Re-renders the caller only when the result of `selectValue` changes. */
 export function useHelperDevices<TValue>(
@@ -19,15 +17,6 @@ export function useHelperDevices<TValue>(
   }, [hostSession, eventId]);
   return useStore(hostSession.store, (state) =>
     selectValue(state.devicesByEventId[eventId] ?? NO_DEVICES),
-  );
-}
-
-/** The devices that joined the event. Each heartbeat re-renders the caller. */
-export function useHelperStatuses(eventId: string): HelperStatus[] {
-  const devices = useHelperDevices(eventId, (allDevices) => allDevices);
-  return useMemo(
-    () => devices.map((device) => ({ ...device, isOffline: device.isHeartbeatExpired })),
-    [devices],
   );
 }
 
