@@ -1,7 +1,7 @@
 import { idSchema, runConflictSchema, runSchema } from "@waypick/domain";
 import * as z from "zod/mini";
 
-/** A repeat of an older upsert is stale by then, so it cannot change the run either. */
+/** A repeat of an older upsert is merged like any stale version. */
 export const MAX_PROCESSED_UPSERT_COUNT = 12;
 
 /** A run on the teacher's device, stored with its sync bookkeeping so that one write covers both. */

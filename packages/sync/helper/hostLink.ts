@@ -37,7 +37,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
   let leaveConnection: (() => void) | null = null;
   let sender: UpsertSender | null = null;
 
-  function disconnect(): void {
+  function releaseConnection(): void {
     clearTimeout(retryTimer);
     sender?.stop();
     closeConnection?.();
@@ -46,7 +46,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     closeConnection = null;
   }
 
-  function connect(): void {
+  function openConnection(): void {
     const { hostAddress, hostId, sessionToken } = getJoinedEvent();
     closeConnection = joinHost(identity, {
       hostAddress,
@@ -57,9 +57,9 @@ export function createHostLink(options: HostLinkOptions): HostLink {
   }
 
   function handleEnd({ reason }: JoinRefusal): void {
-    disconnect();
+    releaseConnection();
     if (reason !== "invalidToken") {
-      retryTimer = setTimeout(connect, retryDelayMs);
+      retryTimer = setTimeout(openConnection, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
     onStatusChange(reason === "invalidToken" || reason === "versionMismatch" ? reason : "offline");
@@ -75,17 +75,17 @@ export function createHostLink(options: HostLinkOptions): HostLink {
     connection.setEndListener(handleEnd);
 
     // socket.io-client still delivers the messages that it had decoded before it was closed.
-    function ifCurrent<TPayload>(listener: (payload: TPayload) => void): typeof listener {
+    function ignoreWhenClosed<TPayload>(listener: (payload: TPayload) => void): typeof listener {
       return (payload) => {
         if (sender === newSender) listener(payload);
       };
     }
-    channel.on("run:ack", ifCurrent(newSender.handleAck));
+    channel.on("run:ack", ignoreWhenClosed(newSender.handleAck));
     channel.on(
       "run:state",
-      ifCurrent(({ run }) => replica.setHostRun(run)),
+      ignoreWhenClosed(({ run }) => replica.setHostRun(run)),
     );
-    channel.on("config:update", ifCurrent(onHostUpdate));
+    channel.on("config:update", ignoreWhenClosed(onHostUpdate));
 
     onHostUpdate({ config, hostId, hostAddress, sessionToken, clockOffsetMs });
     replica.replaceHostRuns(connection.runs);
@@ -93,8 +93,8 @@ export function createHostLink(options: HostLinkOptions): HostLink {
   }
 
   function reconnect(): void {
-    disconnect();
-    if (isEnabled) connect();
+    releaseConnection();
+    if (isEnabled) openConnection();
     onStatusChange(isEnabled ? "connecting" : "offline");
   }
 
@@ -106,7 +106,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
       reconnect();
     },
     adoptConnection(connection) {
-      disconnect();
+      releaseConnection();
       isEnabled = true;
       handleJoined(connection);
     },
@@ -115,7 +115,7 @@ export function createHostLink(options: HostLinkOptions): HostLink {
       if (!leaveConnection) return;
       leaveConnection();
       closeConnection = null;
-      disconnect();
+      releaseConnection();
     },
   };
 }

@@ -42,30 +42,30 @@ export function joinHost(
   { hostAddress, credentials, onJoined, onRefused }: JoinRequest,
 ): () => void {
   const socket = connectSocket(hostAddress);
-  const channel = createHelperChannel(socket, () => end({ reason: "invalidMessage" }));
-  let timer = setTimeout(() => end({ reason: "timeout" }), JOIN_TIMEOUT_MS);
+  const channel = createHelperChannel(socket, () => endConnection({ reason: "invalidMessage" }));
+  let timer = setTimeout(() => endConnection({ reason: "timeout" }), JOIN_TIMEOUT_MS);
   const samples: TimeSample[] = [];
   let isJoined = false;
   let onEnd: JoinRequest["onRefused"] | null = onRefused;
 
-  function close(): void {
+  function closeSocket(): void {
     onEnd = null;
     clearTimeout(timer);
     socket.disconnect();
   }
 
-  function end(refusal: JoinRefusal): void {
+  function endConnection(refusal: JoinRefusal): void {
     const listener = onEnd;
     if (!listener) return;
-    close();
+    closeSocket();
     listener(refusal);
   }
 
   // The host closes first, because socket.io drops an event that arrives with the disconnection.
-  function leave(): void {
+  function sendLeave(): void {
     channel.send("leave", {});
     onEnd = () => {};
-    timer = setTimeout(close, LEAVE_TIMEOUT_MS);
+    timer = setTimeout(closeSocket, LEAVE_TIMEOUT_MS);
   }
 
   function requestTime(): void {
@@ -88,8 +88,8 @@ export function joinHost(
         clockOffsetMs,
         channel,
         setEndListener,
-        leave,
-        close,
+        leave: sendLeave,
+        close: closeSocket,
       });
     });
     channel.send("join", {
@@ -102,18 +102,18 @@ export function joinHost(
   }
 
   socket.on("connect", requestTime);
-  socket.on("disconnect", () => end({ reason: "unreachable" }));
+  socket.on("disconnect", () => endConnection({ reason: "unreachable" }));
   socket.on("connect_error", (error) => {
     const isMismatch = error instanceof Error && error.message === VERSION_MISMATCH_MESSAGE;
-    end({ reason: isMismatch ? "versionMismatch" : "unreachable" });
+    endConnection({ reason: isMismatch ? "versionMismatch" : "unreachable" });
   });
-  channel.on("refused", end);
-  channel.on("blocked", ({ retryInSec }) => end({ reason: "blocked", retryInSec }));
+  channel.on("refused", endConnection);
+  channel.on("blocked", ({ retryInSec }) => endConnection({ reason: "blocked", retryInSec }));
 
   channel.on("time:response", ({ sentAt, hostSentAt, hostId }) => {
     // Another teacher's device can take over the address. It must not see or refuse the token.
     if ("hostId" in credentials && credentials.hostId !== hostId) {
-      end({ reason: "unreachable" });
+      endConnection({ reason: "unreachable" });
       return;
     }
     samples.push({ sentAt, hostSentAt, receivedAt: getTimeMs() });
@@ -121,5 +121,5 @@ export function joinHost(
     if (samples.length === TIME_SAMPLE_COUNT) sendJoin(hostId);
   });
 
-  return close;
+  return closeSocket;
 }

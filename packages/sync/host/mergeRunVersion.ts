@@ -65,7 +65,7 @@ function applyOwnUndo(record: HostRunRecord, undo: Run): HostRunRecord {
   return addVersionConflict(restoredRecord, undo);
 }
 
-function accept(record: HostRunRecord): MergeResult {
+function acceptRecord(record: HostRunRecord): MergeResult {
   return { record, rejectionReason: null };
 }
 
@@ -89,15 +89,17 @@ export function mergeRunVersion(
 
   const isCurrent = isBaseCurrent(record, baseVersion);
   if (isCurrent && storedRun.deviceId === version.deviceId && !isFinish) {
-    return accept(applyOwnUndo(record, version));
+    return acceptRecord(applyOwnUndo(record, version));
   }
   if (isFinish && storedRun.status === "running") {
     if (isCurrent || canReapplyFinish(storedRun, version, hostId)) {
-      return accept(applyOutcome(record, version, nextLamport));
+      return acceptRecord(applyOutcome(record, version, nextLamport));
     }
   }
   if (isFinish && !isEndedByTeacher(storedRun) && isNewerVersion(version, storedRun)) {
-    return accept(addVersionConflict(applyOutcome(record, version, version.lamport), storedRun));
+    return acceptRecord(
+      addVersionConflict(applyOutcome(record, version, version.lamport), storedRun),
+    );
   }
   return { record: addVersionConflict(record, version), rejectionReason: "staleVersion" };
 }

@@ -19,24 +19,24 @@ export function serveHelperSocket(
 ): void {
   const { hostId, getTimeMs } = context;
   const channel = createHostChannel(socket, rejectInvalidMessage);
-  const connection: DeviceConnection = { send: channel.send, close };
-  const joinTimer = setTimeout(close, JOIN_TIMEOUT_MS);
+  const connection: DeviceConnection = { send: channel.send, close: closeSocket };
+  const joinTimer = setTimeout(closeSocket, JOIN_TIMEOUT_MS);
   let state: SocketState = { phase: "connected" };
 
-  function release(): void {
+  function releaseSocket(): void {
     clearTimeout(joinTimer);
     if (state.phase === "joined") state.event.devices.removeConnection(state.deviceId, connection);
     state = { phase: "closed" };
   }
 
-  function close(): void {
-    release();
+  function closeSocket(): void {
+    releaseSocket();
     socket.disconnect(true);
   }
 
   function rejectInvalidMessage(): void {
     channel.send("refused", { reason: "invalidMessage" });
-    close();
+    closeSocket();
   }
 
   function sendRefusal(refusal: AdmissionRefusal): void {
@@ -66,7 +66,7 @@ export function serveHelperSocket(
     });
   }
 
-  socket.on("disconnect", release);
+  socket.on("disconnect", releaseSocket);
 
   channel.on("time:request", ({ sentAt }) => {
     channel.send("time:response", { sentAt, hostSentAt: getTimeMs(), hostId });
@@ -74,7 +74,7 @@ export function serveHelperSocket(
 
   channel.on("join", (join) => {
     // A failed storage read closes the connection, and the helper tries again.
-    if (state.phase === "connected") handleJoin(join).catch(close);
+    if (state.phase === "connected") handleJoin(join).catch(closeSocket);
     else rejectInvalidMessage();
   });
 

@@ -95,7 +95,7 @@ export async function runSchedule({
     });
   }
 
-  function commit(
+  function commitCommand(
     session: TimingSession,
     command: Result<RunChange[], unknown>,
     isUndoable = true,
@@ -110,11 +110,11 @@ export async function runSchedule({
     const runnerId = pickItem(RUNNER_IDS, runnerIndex);
     const activeRun = selectActiveRuns(state.runs).find((run) => run.runnerId === runnerId);
     if (activeRun) {
-      commit(session, finishTeamRuns(state, activeRun.id, getContext(session)));
+      commitCommand(session, finishTeamRuns(state, activeRun.id, getContext(session)));
       return;
     }
     const runnerIds = hasPartner ? [runnerId, pickItem(RUNNER_IDS, runnerIndex + 1)] : [runnerId];
-    commit(
+    commitCommand(
       session,
       startTeamRuns(state, { runnerIds, courseId: COURSE_IDS[0] }, getContext(session)),
     );
@@ -142,7 +142,7 @@ export async function runSchedule({
       case "undo": {
         const session = getSession(action.deviceIndex);
         const changes = undoableChangesByDeviceId.get(session.deviceId) ?? [];
-        return commit(
+        return commitCommand(
           session,
           undoRunChanges(session.store.getState(), changes, getContext(session)),
           false,
@@ -150,7 +150,7 @@ export async function runSchedule({
       }
       case "endAsTeacher": {
         const runId = pickItem(selectActiveRuns(hostState.runs), action.itemIndex)?.id;
-        return commit(
+        return commitCommand(
           host.event,
           endRun(hostState, { runId, ending: action.ending }, getContext(host.event)),
         );
@@ -159,7 +159,11 @@ export async function runSchedule({
         const runId = pickItem(hostState.runs, action.itemIndex)?.id;
         const correction = { [action.field]: CORRECTIONS[action.field] };
         const request = { runId, correction, scope: "runner" as const };
-        return commit(host.event, correctRun(hostState, request, getContext(host.event)), false);
+        return commitCommand(
+          host.event,
+          correctRun(hostState, request, getContext(host.event)),
+          false,
+        );
       }
       case "answer":
         return answerConflict(action);

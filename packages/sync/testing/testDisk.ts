@@ -19,7 +19,7 @@ export function createTestDisk(): TestDisk {
     entries: memory.entries,
     writeDelayMs: 0,
     mount() {
-      async function write(apply: () => Promise<void>): Promise<void> {
+      async function delayWrite(apply: () => Promise<void>): Promise<void> {
         if (disk.writeDelayMs > 0) {
           await new Promise((resolve) => setTimeout(resolve, disk.writeDelayMs));
         }
@@ -27,9 +27,9 @@ export function createTestDisk(): TestDisk {
       }
       const storage: KeyValueStorage = {
         ...memory,
-        setItem: (key, value) => write(() => memory.setItem(key, value)),
-        multiSet: (entries) => write(() => memory.multiSet(entries)),
-        multiRemove: (keys) => write(() => memory.multiRemove(keys)),
+        setItem: (key, value) => delayWrite(() => memory.setItem(key, value)),
+        multiSet: (entries) => delayWrite(() => memory.multiSet(entries)),
+        multiRemove: (keys) => delayWrite(() => memory.multiRemove(keys)),
       };
       mountedStorage = storage;
       return { storage, writeQueue: createWriteQueue() };
