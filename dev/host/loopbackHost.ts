@@ -10,7 +10,12 @@ import {
   createWriteQueue,
   loadEventRepository,
 } from "@waypick/storage";
-import { createHostEvent, createHostSession, type HostEvent } from "@waypick/sync";
+import {
+  createHostEvent,
+  createHostSession,
+  type HostEvent,
+  type HostSession,
+} from "@waypick/sync";
 
 type LoopbackHostOptions = {
   data: EventData;
@@ -19,7 +24,12 @@ type LoopbackHostOptions = {
   joinCode: string;
 };
 
-export type LoopbackHost = { hostEvent: HostEvent; port: number; close(): Promise<void> };
+export type LoopbackHost = {
+  hostEvent: HostEvent;
+  session: HostSession;
+  port: number;
+  close(): Promise<void>;
+};
 
 /** Hosts `data` with the production host session and endpoint, in memory, on 127.0.0.1. */
 export async function startLoopbackHost({
@@ -51,5 +61,9 @@ export async function startLoopbackHost({
   });
   const endpoint = createSocketEndpoint();
   session.attachServer(endpoint);
-  return { hostEvent, ...(await createNodeTcpServer().listen(port, endpoint.acceptConnection)) };
+  return {
+    hostEvent,
+    session,
+    ...(await createNodeTcpServer().listen(port, endpoint.acceptConnection)),
+  };
 }

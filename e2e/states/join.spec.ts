@@ -1,5 +1,6 @@
 import { createLiveLesson, generateEventData } from "@waypick/fakes";
 import { startSocketIoStandIn } from "@waypick/fakes/node/socketIoStandIn";
+import { startLoopbackHost } from "@waypick/host";
 import { VERSION_MISMATCH_MESSAGE } from "@waypick/sync/protocol/constants";
 
 import { openDashboard } from "../support/eventsSteps";
@@ -148,4 +149,36 @@ test("a helper's board", async ({ openApp, openDevice, captureState, hostPort, l
   await getButton(helper, "Back").click();
   await expect(getButton(helper, /Helper/)).toBeVisible();
   await captureState(helper, "helper-joined-list");
+});
+
+test("a joined session that cannot be read", async ({ openApp, captureState }) => {
+  const helper = await openApp({
+    events: [],
+    storageEntries: [[`joined/${lesson.event.id}/session`, "{"]],
+  });
+  await expect(getVisibleText(helper, "A joined session cannot be read")).toBeVisible();
+  await captureState(helper, "helper-unreadable");
+});
+
+test("the board of an ended session that a later join removed", async ({
+  openApp,
+  captureState,
+}) => {
+  const code = "4827";
+  const endedLesson = generateEventData({ seed: 2, now: Date.now(), status: "closed" });
+  const firstHost = await startLoopbackHost({ data: endedLesson, port: 0, joinCode: code });
+  const secondHost = await startLoopbackHost({ data: lesson, port: 0, joinCode: code });
+  const helper = await openApp();
+  await joinSession(helper, { address: `127.0.0.1:${firstHost.port}`, code });
+  await firstHost.session.removeEvent(endedLesson.event.id);
+  await getButton(helper, "Options").click();
+  await getButton(helper, "Join again").click();
+  await submitJoinForm(helper, { address: `127.0.0.1:${secondHost.port}`, code });
+  await expect(getButton(helper, "Open timing")).toBeVisible();
+
+  await getButton(helper, "Back").click();
+
+  await expect(getVisibleText(helper, "You have left this session")).toBeVisible();
+  await captureState(helper, "helper-left");
+  await Promise.all([firstHost.close(), secondHost.close()]);
 });

@@ -76,6 +76,8 @@ export function JoinCodeField({
           returnKeyType="go"
           autoComplete="off"
           caretHidden
+          // A refused code is then typed over, with no caret to place.
+          selectTextOnFocus
           keyboardAppearance={scheme}
           style={[StyleSheet.absoluteFill, styles.hiddenInput]}
           {...inputProps}

@@ -10,7 +10,6 @@ import { useRootNavigation } from "../../routes";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
-import { useLayout } from "../common/useLayout";
 import { HelperSyncChip } from "./HelperSyncChip";
 
 type JoinedSessionCardProps = { session: HelperSession; isActive: boolean };
@@ -18,7 +17,6 @@ type JoinedSessionCardProps = { session: HelperSession; isActive: boolean };
 export function JoinedSessionCard({ session, isActive }: JoinedSessionCardProps): ReactElement {
   const { t, i18n } = useTranslation("join");
   const navigation = useRootNavigation();
-  const { isLargeText } = useLayout();
   const event = useStore(session.store, (state) => state.event);
   const hasPendingUpserts = useStore(session.store, (state) => state.pendingCount > 0);
   return (
@@ -31,18 +29,16 @@ export function JoinedSessionCard({ session, isActive }: JoinedSessionCardProps)
         <View className="h-11 w-11 items-center justify-center rounded-tile bg-background">
           <Icon glyph={Tablet} size={22} />
         </View>
-        <View
-          className={`flex-1 gap-2 ${isLargeText ? "items-start" : "flex-row items-center justify-between"}`}
-        >
-          <View className="shrink">
-            <Text size="heading" weight="semibold" numberOfLines={2}>
-              {event.name}
-            </Text>
+        <View className="flex-1 gap-0.5">
+          <Text size="heading" weight="semibold" numberOfLines={2}>
+            {event.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text size="small" color="secondary">
               {t("joined.subtitle", { date: formatCalendarDate(event.date, i18n) })}
             </Text>
+            {(isActive || hasPendingUpserts) && <HelperSyncChip session={session} />}
           </View>
-          {(isActive || hasPendingUpserts) && <HelperSyncChip session={session} />}
         </View>
       </Pressable>
     </Card>

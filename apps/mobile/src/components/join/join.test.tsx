@@ -6,6 +6,7 @@ import {
   buildRunner,
   createFakeAdapters,
   createFixedHostDiscovery,
+  createMemoryStorage,
   createTestId,
   TEST_EVENT_ID,
 } from "@waypick/fakes";
@@ -188,6 +189,33 @@ describe("the join form", () => {
 
     await advanceClock(platform, 60_000);
     expect(screen.getByRole("button", { name: "Join" })).toBeEnabled();
+  });
+});
+
+describe("an unreadable joined session", () => {
+  async function renderUnreadableSession() {
+    const storage = createMemoryStorage();
+    await storage.setItem(`joined/${TEST_EVENT_ID}/session`, "{");
+    await renderApp({ adapters: { storage } });
+    return storage;
+  }
+
+  it("is still listed after a restart", async () => {
+    const storage = await renderUnreadableSession();
+
+    screen.unmount();
+    await renderApp({ adapters: { storage } });
+
+    expect(screen.getByText("A joined session cannot be read")).toBeOnTheScreen();
+  });
+
+  it("is removed after a confirmation", async () => {
+    const storage = await renderUnreadableSession();
+
+    await pressButton("Remove from this device");
+    await pressButton("Remove");
+
+    expect((await storage.getAllKeys()).filter((key) => key.startsWith("joined/"))).toEqual([]);
   });
 });
 
