@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { DoubleTapGuard } from "./components/common/DoubleTapGuard";
 import { CrashScreen } from "./components/crash/CrashScreen";
 import { ErrorBoundary } from "./components/crash/ErrorBoundary";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -58,7 +59,9 @@ function LoadedApp({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <PreferencesProvider language={language} appearance={appearance}>
         <ErrorBoundary>
-          <RootNavigator />
+          <DoubleTapGuard>
+            <RootNavigator />
+          </DoubleTapGuard>
         </ErrorBoundary>
       </PreferencesProvider>
     </ServicesContext>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDoubleTapGuard } from "./DoubleTapGuard";
 import { SheetHost } from "./SheetHost";
 import { useKeyboardVisibility } from "./useKeyboardVisibility";
 import { WriteErrorBanner } from "./WriteErrorBanner";
@@ -16,6 +17,7 @@ type ScreenProps = {
 export function Screen({ hasTabBar = false, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
+  useDoubleTapGuard();
   return (
     // Android draws edge to edge, so like iOS it does not resize the window for the keyboard.
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">

@@ -10,7 +10,7 @@ import {
 import { View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import { DoubleTapGuard, useDoubleTapGuard } from "./DoubleTapGuard";
+import { useDoubleTapGuard } from "./DoubleTapGuard";
 
 type SheetLayer = { id: string; content: ReactNode };
 type SheetLayerStore = StoreApi<{ layers: SheetLayer[] }>;
@@ -26,7 +26,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetLayerContext value={store}>
-      <DoubleTapGuard>
+      <View className="flex-1">
         <View className="flex-1" collapsable={false} aria-hidden={layers.length > 0}>
           {children}
         </View>
@@ -40,7 +40,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
             {layer.content}
           </View>
         ))}
-      </DoubleTapGuard>
+      </View>
     </SheetLayerContext>
   );
 }
