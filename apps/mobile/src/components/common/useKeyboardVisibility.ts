@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 export function useKeyboardVisibility(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     // Android emits only the "did" events.
     const subscriptions = [
