@@ -1,5 +1,5 @@
 import type { Runner } from "@waypick/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,9 +8,28 @@ import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
 
+type RunnerCellProps = Pick<Runner, "displayName" | "attendance"> & { widthClassName: string };
+
+/** Memoised, because each tap on the attendance screen changes one runner of up to 200. */
+const RunnerCell = memo(function RunnerCell({
+  displayName,
+  attendance,
+  widthClassName,
+}: RunnerCellProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible className={`min-h-10 flex-row items-center gap-2 py-1 pr-4 ${widthClassName}`}>
+      <Text color={attendance === "present" ? "foreground" : "secondary"} className="shrink">
+        {displayName}
+      </Text>
+      {attendance !== "present" && <Chip label={t(`attendance.${attendance}`)} />}
+    </View>
+  );
+});
+
 /** The class list in columns. Only a tablet has room for it. */
 export function RunnerSummaryCard({ runners }: { runners: readonly Runner[] }): ReactElement {
-  const { t } = useTranslation("common");
+  const { t } = useTranslation();
   const { isTwoPane, isLargeText } = useLayout();
   const regularWidthClassName = isTwoPane ? "w-1/4" : "w-1/3";
   return (
@@ -20,16 +39,12 @@ export function RunnerSummaryCard({ runners }: { runners: readonly Runner[] }): 
       </Text>
       <View className="flex-row flex-wrap">
         {runners.map(({ id, displayName, attendance }) => (
-          <View
+          <RunnerCell
             key={id}
-            accessible
-            className={`min-h-10 flex-row items-center gap-2 py-1 pr-4 ${isLargeText ? "w-1/2" : regularWidthClassName}`}
-          >
-            <Text color={attendance === "present" ? "foreground" : "secondary"} className="shrink">
-              {displayName}
-            </Text>
-            {attendance !== "present" && <Chip label={t(`attendance.${attendance}`)} />}
-          </View>
+            displayName={displayName}
+            attendance={attendance}
+            widthClassName={isLargeText ? "w-1/2" : regularWidthClassName}
+          />
         ))}
       </View>
     </Card>

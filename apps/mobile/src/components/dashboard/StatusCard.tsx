@@ -18,6 +18,8 @@ import { Stat } from "../common/Stat";
 import { useLayout } from "../common/useLayout";
 import { useTickValue } from "../common/useTickValue";
 
+const LARGE_TEXT_STAT_WIDTHS = ["w-3/5", "w-2/5"];
+
 type StatusCardProps = { hostEvent: HostEvent; config: EventConfig };
 
 export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement {
@@ -61,8 +63,11 @@ export function StatusCard({ hostEvent, config }: StatusCardProps): ReactElement
         />
       </View>
       <View className="flex-row flex-wrap justify-between gap-y-2 pt-1 pb-4">
-        {stats.map((stat) => (
-          <View key={stat.label} className={isLargeText ? "w-1/2" : "pr-2"}>
+        {stats.map((stat, index) => (
+          <View
+            key={stat.label}
+            className={isLargeText ? LARGE_TEXT_STAT_WIDTHS[index % 2] : "pr-2"}
+          >
             <Stat {...stat} />
           </View>
         ))}

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import Timer from "lucide-react-native/icons/timer";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,8 +18,6 @@ export function LiveEventCard({ entry, openSheet }: LiveEventCardProps): ReactEl
   const { t } = useTranslation("events");
   const navigation = useRootNavigation();
   const { eventsStore } = useServices();
-  // Under the timing board, the stats would recount the runs at every tap.
-  const isFocused = useIsFocused();
 
   useEffect(() => {
     void eventsStore.getState().openEvent(entry.id);
@@ -30,7 +27,7 @@ export function LiveEventCard({ entry, openSheet }: LiveEventCardProps): ReactEl
     <View className="overflow-hidden rounded-card border border-accent bg-running">
       <EventCardHeader entry={entry} isLive openSheet={openSheet} />
       <View className="min-h-15.5 flex-row flex-wrap items-center gap-x-6 gap-y-3 px-4 pb-4">
-        {entry.hostEvent && isFocused && <LiveEventStats hostEvent={entry.hostEvent} />}
+        {entry.hostEvent && <LiveEventStats hostEvent={entry.hostEvent} />}
         {/* Not a Button: the card is amber in both themes, so this stays near-black in both. */}
         <Pressable
           role="button"

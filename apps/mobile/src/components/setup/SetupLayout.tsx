@@ -33,7 +33,8 @@ export function SetupLayout({
   children,
 }: SetupLayoutProps): ReactElement {
   const { t } = useTranslation(["setup", "common"]);
-  const { isTablet, isTwoPane, isLargeText } = useLayout();
+  const { isTablet, isTwoPane, isPhoneLandscape, isLargeText } = useLayout();
+  const hasSidePane = isTwoPane || isPhoneLandscape;
   const leaveGuard = useLeaveGuard();
   const saveSetup = useSaveSetup(onOpenTab, (config) => {
     // The write retries by itself on a full disk, so leaving does not wait for it.
@@ -55,8 +56,8 @@ export function SetupLayout({
           )
         }
       />
-      <View className={`flex-1 ${isTwoPane ? "flex-row" : "flex-col"}`}>
-        <EventDetails />
+      <View className={`flex-1 ${hasSidePane ? "flex-row" : "flex-col"}`}>
+        <EventDetails isSidePane={hasSidePane} />
         <View className="flex-1">{children}</View>
       </View>
       <SetupSheets onSave={saveSetup} onOpenTab={onOpenTab} />

@@ -9,9 +9,9 @@ import { EventSummary } from "./EventSummary";
 import { RequirementList } from "./RequirementList";
 
 /** A side pane in landscape, a card on an upright tablet, and a summary where room is short. */
-export function EventDetails(): ReactElement {
-  const { isTablet, isTwoPane, isLargeText } = useLayout();
-  if (isTwoPane) {
+export function EventDetails({ isSidePane }: { isSidePane: boolean }): ReactElement {
+  const { isTablet, isLargeText } = useLayout();
+  if (isSidePane) {
     return (
       <View className="w-88 rounded-tr-sheet border-border border-t border-r bg-surface">
         <FormScrollView contentClassName="gap-8 p-6">
