@@ -82,6 +82,16 @@ test("the end of a lesson", async ({ openApp, captureState }) => {
   await captureState(page, "timing-closed");
 });
 
+test("courses named by colour", async ({ openApp, captureState }) => {
+  const lesson = createLiveLesson(Date.now());
+  const labels = ["White", "Yellow", "Orange", "Light green", "Green", "Blue"];
+  const courses = lesson.courses.map((course, index) => ({ ...course, label: labels[index] }));
+  const page = await openApp({ events: [{ ...lesson, courses }] });
+  await openLiveBoard(page);
+  await getTile(page, "Ana Silva").click();
+  await captureState(page, "timing-named-courses");
+});
+
 test("before the start", async ({ openApp, captureState }) => {
   const data = generateEventData({ seed: 2, now: Date.now(), status: "ready", runnerCount: 32 });
   const page = await openApp({ events: [data] });

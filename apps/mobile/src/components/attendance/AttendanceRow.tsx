@@ -35,11 +35,13 @@ export const AttendanceRow = memo(function AttendanceRow({
   const { isLargeText } = useLayout();
   const name = runner.displayName;
   const isStacked = isLargeText || name.length > MAX_INLINE_NAME_LENGTH;
+  // In Yoga, growing options would widen their group over the name beside it.
+  const optionGrowth = isStacked ? "grow" : "grow-0";
 
   return (
     <Card className="grow justify-center gap-1 p-1.5">
       <View className={isStacked ? "gap-1.5 pt-1" : "flex-row items-center gap-1"}>
-        <View className="shrink grow px-2">
+        <View className={isStacked ? "px-2" : "flex-1 px-2"}>
           <Text weight="semibold">{name}</Text>
           {hasGroupLabel && runner.group !== null && (
             <Text size="small" color="secondary">
@@ -63,7 +65,7 @@ export const AttendanceRow = memo(function AttendanceRow({
                 aria-label={t("optionLabel", { name, attendance: label })}
                 aria-checked={isSelected}
                 onPress={() => onChange(runner.id, attendance)}
-                className={`min-h-11 min-w-16 grow items-center justify-center rounded-tile px-1 active:opacity-60 ${isSelected ? fillClassName : "bg-background"}`}
+                className={`min-h-11 min-w-16 items-center justify-center rounded-tile px-1 active:opacity-60 ${optionGrowth} ${isSelected ? fillClassName : "bg-background"}`}
               >
                 <Text size="caption" weight="semibold" color={isSelected ? color : "secondary"}>
                   {label}

@@ -68,11 +68,12 @@ function CompactContent({ course, isFinished, isDense }: CourseOptionProps): Rea
   const points = `${course.points} ${t("choice.pointsUnit")}`;
   const threshold = formatDuration(course.thresholdSec);
   const hasBadge = isBadgeLabel(course.label);
+  const denseTitleSize = hasBadge ? "body" : "small";
   return (
     <View className="flex-row items-center gap-2">
       {hasBadge && <CourseBadge label={course.label} size="large" />}
       <View className="flex-1">
-        <Text size={hasBadge || !isDense ? "body" : "small"} weight="semibold">
+        <Text size={isDense ? denseTitleSize : "title"} weight="semibold">
           {hasBadge ? points : course.label}
         </Text>
         <View className="flex-row items-center justify-between">

@@ -55,7 +55,7 @@ export function EndSessionSheet({ hostEvent, onClose }: EndSessionSheetProps): R
           )}
           <ButtonRow>
             <Button variant="secondary" label={t("common:actions.cancel")} onPress={onClose} />
-            <Button label={t("session.end")} onPress={closeEvent} />
+            <Button label={t("endSession.confirm")} onPress={closeEvent} />
           </ButtonRow>
         </>
       }

@@ -16,10 +16,10 @@ type TileRunDetailsProps = {
   isSpacious: boolean;
 };
 
-/** The partners, and a course label that is too long for a badge. Empty with neither. */
+/** A course label that is too long for a badge, then the partners. Empty with neither. */
 export function getTileCaption(course: SharedCourse, partnerNames: string): string {
   const courseLabel = isBadgeLabel(course.label) ? "" : course.label;
-  return [partnerNames && `+ ${partnerNames}`, courseLabel].filter(Boolean).join(" · ");
+  return [courseLabel, partnerNames && `+ ${partnerNames}`].filter(Boolean).join(" ");
 }
 
 /** The course, the partners and the clock of a running tile. */
