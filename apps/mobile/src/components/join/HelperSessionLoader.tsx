@@ -25,7 +25,11 @@ export function HelperSessionLoader({ eventId, children }: HelperSessionLoaderPr
     <Screen>
       <ScreenHeader title={t("title")} help={t("help", { returnObjects: true })} />
       <EmptyState icon={LogOut} title={t("missing.title")} message={t("missing.message")}>
-        <Button label={t("connection.rejoin")} onPress={() => navigation.replace("Join", {})} />
+        <Button
+          label={t("connection.rejoin")}
+          onPress={() => navigation.replace("Join", {})}
+          className="min-w-40"
+        />
       </EmptyState>
     </Screen>
   );
