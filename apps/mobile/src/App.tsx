@@ -1,13 +1,14 @@
 import "../global.css";
 
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { DoubleTapGuard } from "./components/common/DoubleTapGuard";
-import { CrashScreen } from "./components/crash/CrashScreen";
-import { ErrorBoundary } from "./components/crash/ErrorBoundary";
+import { CrashScreen } from "./components/startup/CrashScreen";
+import { ErrorBoundary } from "./components/startup/ErrorBoundary";
+import { LoadingScreen } from "./components/startup/LoadingScreen";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { PreferencesProvider } from "./PreferencesProvider";
 import { type Platform, PlatformContext, usePlatform } from "./platform";
@@ -27,7 +28,7 @@ export function App({ platform }: { platform: Platform }): ReactElement {
   );
 }
 
-function ServicesLoader(): ReactNode {
+function ServicesLoader(): ReactElement {
   const platform = usePlatform();
   const areFontsReady = useOutfitFonts();
   const [services, setServices] = useState<Services | "loading" | "failed">("loading");
@@ -40,15 +41,16 @@ function ServicesLoader(): ReactNode {
     });
   }, [platform, services]);
 
-  if (services === "loading" || !areFontsReady) return null;
-  if (services === "failed") {
-    return (
-      <PreferencesProvider language="system" appearance="system">
+  if (typeof services === "object" && areFontsReady) return <LoadedApp services={services} />;
+  return (
+    <PreferencesProvider language="system" appearance="system">
+      {services === "failed" ? (
         <CrashScreen onRestart={() => setServices("loading")} />
-      </PreferencesProvider>
-    );
-  }
-  return <LoadedApp services={services} />;
+      ) : (
+        <LoadingScreen />
+      )}
+    </PreferencesProvider>
+  );
 }
 
 /** The services stay above the error boundary, so a render error loses no queued write. */

@@ -21,6 +21,7 @@ export function injectFaults(
   return {
     storage: {
       ...storage,
+      getAllKeys: () => runWithFault(options.readFault, () => storage.getAllKeys()),
       multiGet: (keys) => runWithFault(options.readFault, () => storage.multiGet(keys)),
       setItem: (key, value) => runWithFault(options.writeFault, () => storage.setItem(key, value)),
       multiSet: (entries) => runWithFault(options.writeFault, () => storage.multiSet(entries)),
