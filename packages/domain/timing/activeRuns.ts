@@ -12,7 +12,14 @@ function isRunning(run: Run): boolean {
  */
 export function findActiveRun(runnerRuns: readonly Run[]): Run | null {
   const runningRuns = runnerRuns.filter(isRunning).sort((a, b) => b.chosenAt - a.chosenAt);
-  if (runningRuns.length === 0) return null;
+  const [latestRun] = runningRuns;
+  if (!latestRun) return null;
+
+  // The usual case, checked first because the board asks for every runner on each tap.
+  const hasOverlap = runnerRuns.some(
+    (run) => run !== latestRun && run.status !== "void" && areRunsOverlapping(run, latestRun),
+  );
+  if (!hasOverlap) return latestRun;
 
   const countedRun = selectCountedRuns(runnerRuns).find(isRunning);
   if (countedRun) return countedRun;

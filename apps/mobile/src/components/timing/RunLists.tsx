@@ -1,5 +1,5 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { memo, type ReactElement, useDeferredValue } from "react";
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,10 +13,13 @@ import type { EditRunProps } from "./RunListCard";
 
 export type RunListsProps = EditRunProps & { isCountStale: boolean };
 
-/** The lists cost more to render than the rest of a tap, so they update after the tile is drawn. */
-export function RunLists(props: RunListsProps): ReactElement {
-  const view = useDeferredValue(useBoardView((currentView) => currentView));
-  return <RunListsContent {...props} view={view} />;
+/** The lists cost more to render than the rest of a tap, so they are drawn after the tiles. */
+export function RunLists(props: RunListsProps): ReactNode {
+  const view = useDeferredValue<BoardView | null>(
+    useBoardView((currentView) => currentView),
+    null,
+  );
+  return view && <RunListsContent {...props} view={view} />;
 }
 
 const RunListsContent = memo(function RunListsContent({

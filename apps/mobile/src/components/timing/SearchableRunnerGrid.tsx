@@ -8,6 +8,9 @@ import { useRunnerFilter } from "../common/useRunnerFilter";
 import type { GridLayout } from "./boardLayout";
 import { splitIntoRows, TileRow } from "./TileRow";
 
+/** Roughly the share of the window that the rows fill. */
+const GRID_HEIGHT_RATIO = 0.65;
+
 type SearchableRunnerGridProps = { runners: readonly Runner[]; grid: GridLayout };
 
 /** The virtualised grid of a long list, under a search field and a group filter. */
@@ -35,7 +38,7 @@ export function SearchableRunnerGrid({ runners, grid }: SearchableRunnerGridProp
             offset: rowHeight * index,
             index,
           })}
-          initialNumToRender={Math.floor(height / rowHeight) - 1}
+          initialNumToRender={Math.ceil((height * GRID_HEIGHT_RATIO) / rowHeight)}
           windowSize={2}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
