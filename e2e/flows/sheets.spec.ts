@@ -49,6 +49,20 @@ test("a swipe down keeps a sheet's edits until the teacher discards them", async
   await expect(pointsField).toHaveValue("75");
 });
 
+test("a sheet rests on the bottom edge after a field takes the focus while it slides in", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await openCourseForm(page);
+  const sheet = page.getByRole("dialog");
+
+  await sheet.getByRole("textbox").last().focus();
+
+  await expect
+    .poll(() => sheet.evaluate((element) => Math.round(element.getBoundingClientRect().bottom)))
+    .toBe(PHONE.height);
+});
+
 test("a sheet opens under Reduce Motion", async ({ openApp, page }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await openApp();

@@ -19,8 +19,9 @@
         overflow: clip;
       }
       /* A browser would scroll a sheet's container to a field focused during the slide. */
-      #root div:has([role="dialog"]) {
-        overflow: clip;
+      div:has([role="dialog"]) {
+        /* biome-ignore lint/complexity/noImportantStyles: the container's overflow is an inline style */
+        overflow: clip !important;
       }
       /* Text fields draw their own focus border, as they do on a phone. */
       input,
