@@ -91,6 +91,7 @@ export function EventList({
           </View>
         ) : null
       }
+      initialNumToRender={8}
       windowSize={5}
       onScrollBeginDrag={() => callbacks.setOpenSwipeable(null)}
       contentContainerClassName={`pb-2 ${isTablet ? "px-6" : "px-4"}`}
