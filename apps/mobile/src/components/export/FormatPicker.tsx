@@ -1,10 +1,9 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../common/Icon";
+import { RadioIndicator } from "../common/RadioIndicator";
 import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
 import { useLayout } from "../common/useLayout";
@@ -36,11 +35,7 @@ function FormatOption({ format, isSelected, onPress }: FormatOptionProps): React
           {t(`formats.${format.id}.description`)}
         </Text>
       </View>
-      <Icon
-        glyph={isSelected ? CircleCheck : Circle}
-        size={22}
-        color={isSelected ? "foreground" : "control"}
-      />
+      <RadioIndicator isSelected={isSelected} />
     </Pressable>
   );
 }

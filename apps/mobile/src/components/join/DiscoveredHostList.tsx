@@ -1,6 +1,4 @@
 import { formatHostAddress, parseHostAddress } from "@waypick/sync";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Search from "lucide-react-native/icons/search";
 import Tablet from "lucide-react-native/icons/tablet";
 import type { ReactElement } from "react";
@@ -9,6 +7,7 @@ import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { useThemeColors } from "../../theme/ThemeProvider";
 import { Icon } from "../common/Icon";
+import { RadioIndicator } from "../common/RadioIndicator";
 import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
 import { useDiscoveredHosts } from "./useDiscoveredHosts";
@@ -64,11 +63,7 @@ export function DiscoveredHostList({
                     {address}
                   </Text>
                 </View>
-                <Icon
-                  glyph={isSelected ? CircleCheck : Circle}
-                  size={22}
-                  color={isSelected ? "foreground" : "control"}
-                />
+                <RadioIndicator isSelected={isSelected} />
               </Pressable>
             );
           })}
