@@ -26,7 +26,6 @@ const COLOR_CLASSES = {
   onAccent: "text-on-accent",
   onOverTime: "text-on-over-time",
   onBar: "text-on-bar",
-  accentSoft: "text-accent-soft",
   overTime: "text-over-time",
   success: "text-success",
   warning: "text-warning",
