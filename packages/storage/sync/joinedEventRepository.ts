@@ -29,7 +29,7 @@ type JoinedEventRepository = {
   loadAll(): Promise<{ storedEvents: StoredJoinedEvent[]; unreadableEventIds: string[] }>;
   /** Returns at once, with no runs. The event is in storage after its first `saveJoinedEvent`. */
   create(joinedEvent: JoinedEvent): StoredJoinedEvent;
-  remove(eventId: string): Promise<void>;
+  removeEvent(eventId: string): Promise<void>;
 };
 
 /** The `value` key exists if and only if the event is joined. */
@@ -79,7 +79,7 @@ export function createJoinedEventRepository(context: StorageContext): JoinedEven
     await removeKeysWithPrefix(storage, pagePrefix);
   }
 
-  function remove(eventId: string): Promise<void> {
+  function removeEvent(eventId: string): Promise<void> {
     const { prefix, value } = getKeys(eventId);
     return writeQueue.enqueue(async () => {
       await storage.multiRemove([value]);
@@ -88,7 +88,7 @@ export function createJoinedEventRepository(context: StorageContext): JoinedEven
   }
 
   return {
-    remove,
+    removeEvent,
 
     create(joinedEvent) {
       const eventId = joinedEvent.config.event.id;
@@ -103,7 +103,7 @@ export function createJoinedEventRepository(context: StorageContext): JoinedEven
       for (const eventId of new Set(keys.flatMap((key) => key.split("/")[1] ?? []))) {
         const isRemovalInterrupted = !keys.includes(getKeys(eventId).value);
         if (isRemovalInterrupted) {
-          void remove(eventId);
+          void removeEvent(eventId);
           continue;
         }
         const storedEvent = await loadJoinedEvent(eventId);

@@ -56,7 +56,7 @@ export async function createHelperClient(options: HelperClientOptions): Promise<
     session?.close();
     clearUnreadable(eventId);
     setSessions(getOtherSessions(eventId));
-    return repository.remove(eventId);
+    return repository.removeEvent(eventId);
   }
 
   function createSession(connection: JoinedConnection): ManagedHelperSession {

@@ -14,7 +14,7 @@ describe.each(LOOPBACK_SERVERS)("bad input on $name", ({ startServer }) => {
     const host = await startHost();
     const entries = new Map(host.disk.entries);
 
-    const refusal = await host.connect().request("run:upsert", buildUpsert(), "refused");
+    const refusal = await host.connectClient().request("run:upsert", buildUpsert(), "refused");
 
     expect(refusal).toEqual({ reason: "invalidMessage" });
     expect(host.disk.entries).toEqual(entries);
@@ -29,7 +29,7 @@ describe.each(LOOPBACK_SERVERS)("bad input on $name", ({ startServer }) => {
   ])("refuses a join with %o", async (fields) => {
     const host = await startHost();
 
-    const refusal = await host.connect().request("join", host.buildJoin(fields), "refused");
+    const refusal = await host.connectClient().request("join", host.buildJoin(fields), "refused");
 
     expect(refusal).toEqual({ reason: "invalidMessage" });
   });

@@ -11,7 +11,9 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
     const host = await startHost();
     const requestedAt = Date.now();
 
-    const response = await host.connect().request("time:request", { sentAt: 7 }, "time:response");
+    const response = await host
+      .connectClient()
+      .request("time:request", { sentAt: 7 }, "time:response");
 
     expect(response).toMatchObject({ sentAt: 7, hostId: "host" });
     expect(response.hostSentAt).toBeGreaterThanOrEqual(requestedAt);
@@ -20,7 +22,7 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
   it("refuses another protocol version", async () => {
     const host = await startHost();
 
-    const error = await host.connect({ protocolVersion: 2 }).waitForMessage("connect_error");
+    const error = await host.connectClient({ protocolVersion: 2 }).waitForMessage("connect_error");
 
     expect(error.message).toBe("protocolVersionMismatch");
   });
@@ -29,7 +31,7 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
     const host = await startHost();
     const [{ run }] = startRun(host.event);
 
-    const joined = await host.connect().request("join", host.buildJoin(), "joined");
+    const joined = await host.connectClient().request("join", host.buildJoin(), "joined");
 
     expect(Object.keys(joined)).toEqual(["config", "runs", "sessionToken"]);
     expect(Object.keys(joined.config)).toEqual(["event", "runners", "courses"]);
@@ -40,20 +42,22 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
   it("sends no event data before a join", async () => {
     const host = await startHost();
     const helper = await host.connectAndJoin("a");
-    const stranger = host.connect();
-    await stranger.request("join", host.buildJoin({ code: "wrong" }), "refused");
+    const unjoinedClient = host.connectClient();
+    await unjoinedClient.request("join", host.buildJoin({ code: "wrong" }), "refused");
 
     startRun(host.event);
     await helper.waitForMessage("run:state");
-    await stranger.request("time:request", { sentAt: 0 }, "time:response");
+    await unjoinedClient.request("time:request", { sentAt: 0 }, "time:response");
 
-    expect(stranger.receivedNames).toEqual(["refused", "time:response"]);
+    expect(unjoinedClient.receivedNames).toEqual(["refused", "time:response"]);
   });
 
   it("blocks the fifth wrong code, whichever device ids sent them", async () => {
     const host = await startHost();
     const sendWrongCode = (deviceId, responseName) =>
-      host.connect().request("join", host.buildJoin({ code: "wrong", deviceId }), responseName);
+      host
+        .connectClient()
+        .request("join", host.buildJoin({ code: "wrong", deviceId }), responseName);
 
     for (const deviceId of ["a", "b", "c", "d"]) {
       expect(await sendWrongCode(deviceId, "refused")).toEqual({ reason: "invalidCode" });
@@ -64,10 +68,10 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
 
   it("accepts a token only from the device that it was issued to", async () => {
     const host = await startHost();
-    const { sessionToken } = await host.connect().request("join", host.buildJoin(), "joined");
+    const { sessionToken } = await host.connectClient().request("join", host.buildJoin(), "joined");
     const rejoin = (deviceId, responseName) =>
       host
-        .connect()
+        .connectClient()
         .request("join", host.buildJoin({ code: null, sessionToken, deviceId }), responseName);
 
     expect(await rejoin("b", "refused")).toEqual({ reason: "invalidToken" });
@@ -129,7 +133,7 @@ describe.each(LOOPBACK_SERVERS)("the host session on $name", ({ startServer }) =
 
     const ack = await a.request("run:upsert", buildUpsert({ lamport: 2 }), "run:ack");
     const joined = await host
-      .connect()
+      .connectClient()
       .request("join", host.buildJoin({ deviceId: "b" }), "joined");
 
     expect(ack).toMatchObject({ run: null, rejectionReason: "lamportTooHigh" });

@@ -44,7 +44,7 @@ export function createHostEvent({ storedEvent, deviceId, getTimeMs }: HostEventO
 
   // The write is enqueued before the store changes, so that a commit made by a store
   // subscriber reaches storage after the commit that triggered it.
-  function commit(
+  function commitWrite(
     whenSaved: Promise<void>,
     write: HostEventWrite,
     state: Partial<HostEventState>,
@@ -60,7 +60,7 @@ export function createHostEvent({ storedEvent, deviceId, getTimeMs }: HostEventO
   function commitRunRecords(records: readonly HostRunRecord[]): Promise<void> {
     if (records.length === 0) return lastWrite;
     const state = mergeRecords(store.getState().recordsByRunId, records);
-    return commit(storedEvent.saveRunRecords(records), { type: "runs", records }, state);
+    return commitWrite(storedEvent.saveRunRecords(records), { type: "runs", records }, state);
   }
 
   return {
@@ -76,7 +76,7 @@ export function createHostEvent({ storedEvent, deviceId, getTimeMs }: HostEventO
     },
     commitConfig({ event, runners, courses }) {
       const config = { event, runners, courses };
-      return commit(storedEvent.saveConfig(config), { type: "config", config }, config);
+      return commitWrite(storedEvent.saveConfig(config), { type: "config", config }, config);
     },
     waitForWrites: () => lastWrite,
     subscribeToWrites(listener) {

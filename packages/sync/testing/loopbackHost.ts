@@ -33,7 +33,7 @@ type RawClient = {
 
 export type LoopbackHost = TestHost & {
   port: number;
-  connect(auth?: object): RawClient;
+  connectClient(auth?: object): RawClient;
   buildJoin(overrides?: object): object;
   connectAndJoin(deviceId: string): Promise<RawClient>;
 };
@@ -68,7 +68,7 @@ export async function startLoopbackHost({
     await close();
   });
 
-  function connect(auth: object = { protocolVersion: 1 }): RawClient {
+  function connectClient(auth: object = { protocolVersion: 1 }): RawClient {
     const options = { transports: ["websocket"], auth, reconnection: false, forceNew: true };
     const socket = io(`ws://127.0.0.1:${port}`, options);
     const receivedNames: string[] = [];
@@ -98,10 +98,10 @@ export async function startLoopbackHost({
   }
 
   async function connectAndJoin(deviceId: string): Promise<RawClient> {
-    const client = connect();
+    const client = connectClient();
     await client.request("join", buildJoin({ deviceId }), "joined");
     return client;
   }
 
-  return { ...host, port, connect, buildJoin, connectAndJoin };
+  return { ...host, port, connectClient, buildJoin, connectAndJoin };
 }

@@ -29,7 +29,7 @@ export type MemoryNetwork = {
 function createEmitter() {
   const listeners: [string, Listener][] = [];
   let isClosed = false;
-  function dispatch(name: string, payload?: unknown): void {
+  function dispatchMessage(name: string, payload?: unknown): void {
     for (const [listenerName, listener] of [...listeners]) {
       if (listenerName === name) listener(payload);
     }
@@ -38,12 +38,12 @@ function createEmitter() {
     on: (name: string, listener: Listener) => listeners.push([name, listener]),
     isClosed: () => isClosed,
     receive(name: string, payload?: unknown) {
-      if (!isClosed) dispatch(name, payload);
+      if (!isClosed) dispatchMessage(name, payload);
     },
     close() {
       if (isClosed) return;
       isClosed = true;
-      dispatch("disconnect");
+      dispatchMessage("disconnect");
     },
   };
 }
@@ -62,7 +62,7 @@ export function createMemoryNetwork(): MemoryNetwork {
       const arrivalTimes = { toHost: 0, toHelper: 0 };
       const lostDirections = new Set<Direction>();
 
-      function transmit(direction: Direction, deliver: () => void): void {
+      function transmitMessage(direction: Direction, deliver: () => void): void {
         arrivalTimes[direction] = Math.max(arrivalTimes[direction], Date.now() + getLatencyMs());
         setTimeout(() => {
           if (!lostDirections.has(direction)) deliver();
@@ -77,25 +77,27 @@ export function createMemoryNetwork(): MemoryNetwork {
             sentMessages.push({ name, payload });
             if (droppedNames.delete(name)) return;
             const text = JSON.stringify(payload);
-            transmit(outgoing, () => ends[outgoing].receive(name, JSON.parse(text)));
+            transmitMessage(outgoing, () => ends[outgoing].receive(name, JSON.parse(text)));
           },
           disconnect() {
             if (ends[incoming].isClosed()) return;
             ends[incoming].close();
-            transmit(outgoing, ends[outgoing].close);
+            transmitMessage(outgoing, ends[outgoing].close);
           },
         };
       }
 
       if (isPartitioned) {
-        transmit("toHelper", () => ends.toHelper.receive("connect_error", new Error("partition")));
+        transmitMessage("toHelper", () =>
+          ends.toHelper.receive("connect_error", new Error("partition")),
+        );
       } else {
         const close = () => {
           for (const end of Object.values(ends)) end.close();
         };
         connections.push({ lostDirections, close });
-        transmit("toHost", () => {
-          transmit("toHelper", () => ends.toHelper.receive("connect"));
+        transmitMessage("toHost", () => {
+          transmitMessage("toHelper", () => ends.toHelper.receive("connect"));
           const handshake = { address: remoteAddress, auth: {} };
           acceptSocket({ id: remoteAddress, handshake, ...createSocket("toHost", "toHelper") });
         });
